@@ -1,0 +1,12 @@
+export const RANKS = ['All', 'Warrior', 'Elite', 'Master', 'Grandmaster', 'Epic', 'Legend', 'Mythic', 'MythicHonor', 'MythicGlory'];
+export const ROLES = ['Tank', 'Fighter', 'Assassin', 'Mage', 'Marksman', 'Support'];
+export const LANES = ['EXP', 'Jungle', 'Mid', 'Gold', 'Roam'];
+export const PERIOD_DAYS = [7, 14, 30];
+export const RELATIONS = ['counter', 'synergy'];
+export const ABILITY_KEYS = ['durability', 'offense', 'abilityEffects', 'difficulty'];
+export const RATE_KEYS = ['winRate', 'pickRate', 'banRate'];
+export const GUIDE_KINDS = ['article', 'video'];
+export const NEWS_CATEGORIES = ['patch', 'event', 'esports', 'newContent', 'skin', 'fairPlay'];
+export const GLOBAL_REGION = 'Global';
+export const BUILD_ITEM_COUNT = 6;
+export const TEAM_SIZE = 5;
