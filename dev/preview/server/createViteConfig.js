@@ -1,0 +1,47 @@
+import path from 'node:path';
+import {transformWithOxc} from 'vite';
+
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
+
+/** React Native projects keep JSX in .js files, which Vite parses as plain JavaScript. */
+const jsxPlugin = {
+    name: 'jsx-in-js',
+    enforce: 'pre',
+    transform: {
+        filter: {id: {include: /\.js$/, exclude: [/\/node_modules\//, /^\0/]}},
+        handler: (code, id) => transformWithOxc(code, id, {lang: 'jsx', jsx: {runtime: 'automatic'}}),
+    },
+};
+
+function addEmptyMediaRoute(server) {
+    server.middlewares.use('/media', (request, response) => response.writeHead(204).end());
+}
+
+/** While the offline switch is on, media URLs point at the preview server. An empty response fails to load without a console error. */
+const emptyMediaPlugin = {name: 'empty-media', configureServer: addEmptyMediaRoute, configurePreviewServer: addEmptyMediaRoute};
+
+/** Drops the warning about `'use client'` in dependencies: the directive has no meaning outside server rendering. */
+function filterBuildLog(level, log, handleLog) {
+    if (log.code !== 'MODULE_LEVEL_DIRECTIVE') {
+        handleLog(level, log);
+    }
+}
+
+export function createViteConfig({feedUrl, hasFaultModes, isDevelopment}) {
+    return {
+        configFile: false,
+        root: path.join(import.meta.dirname, '..'),
+        logLevel: 'warn',
+        clearScreen: false,
+        plugins: [jsxPlugin, emptyMediaPlugin],
+        define: {
+            __DEV__: isDevelopment,
+            global: 'globalThis',
+            'import.meta.env.FEED_URL': JSON.stringify(feedUrl),
+            'import.meta.env.HAS_FAULT_MODES': hasFaultModes,
+        },
+        resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions: EXTENSIONS},
+        optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: {'.js': 'jsx'}}},
+        build: {chunkSizeWarningLimit: Infinity, reportCompressedSize: false, rolldownOptions: {onLog: filterBuildLog}},
+    };
+}

@@ -1,0 +1,39 @@
+// `npm run dev`: starts the stand-in feed and the browser preview.
+import {startDevelopmentPreview} from './preview/server/startDevelopmentPreview.js';
+import {startFeed} from './startFeed.js';
+
+const MAX_PORT = 65535;
+
+function readPort(variableName, defaultPort) {
+    const text = process.env[variableName] || String(defaultPort);
+
+    if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) {
+        throw new Error(`${variableName} must be an integer from 0 to ${MAX_PORT}, received "${text}"`);
+    }
+
+    return Number(text);
+}
+
+async function startServers() {
+    const host = process.env.FEED_HOST || '127.0.0.1';
+    const feedPort = readPort('FEED_PORT', 4000);
+    const previewPort = readPort('PREVIEW_PORT', 5173);
+    const feed = await startFeed({host, port: feedPort, isWatching: true, log: console.log});
+
+    console.log('Starting the preview');
+    const preview = await startDevelopmentPreview({feedUrl: feed.url, hasFaultModes: feed.isStandIn, host, port: previewPort});
+
+    console.log(`\nLanecall is ready in ${process.uptime().toFixed(1)} s\n\n  Preview  ${preview.url}\n  Feed     ${feed.url}\n`);
+}
+
+try {
+    await startServers();
+} catch (error) {
+    console.error(error.message);
+
+    if (error.message.includes('already in use')) {
+        console.error('Set FEED_PORT or PREVIEW_PORT to a free port.');
+    }
+
+    process.exit(1);
+}
