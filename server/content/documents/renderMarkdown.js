@@ -1,0 +1,66 @@
+import {unescape as decodeUrl} from 'node:querystring';
+import MarkdownIt from 'markdown-it';
+import {isHttpsUrl} from '../../../src/core/feed/richText.js';
+import {quoteText} from '../values/invalidValue.js';
+import {sanitizeRichText} from './sanitizeRichText.js';
+
+const markdown = new MarkdownIt({html: false, linkify: false, typographer: false});
+
+// By default a javascript: link stays in the text unreported. As a token, it gets an error.
+markdown.validateLink = () => true;
+
+/** Returns the inline tokens and code blocks of `blockTokens`, each with its location. */
+function listContentTokens(blockTokens, {file, firstLine}) {
+    const entries = [];
+    let line = firstLine;
+
+    for (const blockToken of blockTokens) {
+        line = blockToken.map === null ? line : firstLine + blockToken.map[0];
+
+        for (const token of blockToken.children ?? [blockToken]) {
+            entries.push({token, location: {file, line, field: 'body'}});
+            line += token.type === 'softbreak' || token.type === 'hardbreak' ? 1 : 0;
+        }
+    }
+
+    return entries;
+}
+
+function checkToken(source, {token, location}, checkText) {
+    if (token.type === 'link_open' && !isHttpsUrl(token.attrGet('href'))) {
+        source.addError(location, `has a link that does not start with https://, ${quoteText(token.attrGet('href'))}`);
+    } else if (token.type === 'text' && token.content.includes('<!--')) {
+        source.addError(location, 'has an HTML comment, which players would see as text. Remove it');
+    } else {
+        checkText(token.attrGet('href') ?? token.content, location);
+    }
+}
+
+async function resolveImage({token, location}, mediaLibrary) {
+    const image = await mediaLibrary.loadImage(decodeUrl(token.attrGet('src')), 'editorial', location);
+
+    if (image !== null) {
+        token.attrs = Object.entries({src: image.url, width: String(image.width), height: String(image.height), alt: ''});
+    }
+}
+
+/**
+ * Renders a Markdown body as sanitized HTML. HTML in the Markdown stays text.
+ *
+ * @param {{file: string, firstLine: number, text: string}} body
+ * @param {(text: string, location: object) => void} [checkText] Receives each run of text and each link target.
+ */
+export async function renderMarkdown(source, body, mediaLibrary, checkText = () => {}) {
+    const blockTokens = markdown.parse(body.text, {});
+    const entries = listContentTokens(blockTokens, body);
+
+    entries.forEach((entry) => checkToken(source, entry, checkText));
+    await Promise.all(entries.filter(({token}) => token.type === 'image').map((entry) => resolveImage(entry, mediaLibrary)));
+
+    return sanitizeRichText(markdown.renderer.render(blockTokens, markdown.options, {}));
+}
+
+/** Renders `texts` as an HTML list, without interpreting Markdown or HTML in them. */
+export function renderTextList(texts) {
+    return `<ul>${texts.map((text) => `<li>${markdown.utils.escapeHtml(text)}</li>`).join('')}</ul>`;
+}

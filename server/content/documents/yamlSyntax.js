@@ -1,0 +1,39 @@
+import {isAlias, isScalar, Scalar} from 'yaml';
+import {quoteText} from '../values/invalidValue.js';
+
+export const QUOTE_ADVICE = 'Put the value in quotes';
+
+/** The escapes that programs write. Any other backslash in double quotes is more likely a typed character, as in "x\_x". */
+const INTENDED_ESCAPE_PATTERN = /\\["\\/nuU \n]|\\x[\dA-F]{2}/g;
+
+/** Returns how YAML syntax would alter the typed text of `node`, or null when it would not. `yamlText` is the text of the document. */
+export function findAlteration(node, yamlText) {
+    if (isAlias(node)) {
+        return `starts with "*", which YAML reads as an alias, and aliases are not allowed. ${QUOTE_ADVICE}`;
+    }
+
+    if (node.anchor !== undefined) {
+        return `starts with "&", which YAML reads as an anchor, and anchors and aliases are not allowed. ${QUOTE_ADVICE}`;
+    }
+
+    if (node.tag !== undefined) {
+        return `starts with "!", which YAML reads as a tag. ${QUOTE_ADVICE}`;
+    }
+
+    if (!isScalar(node)) {
+        return null;
+    }
+
+    const [startOffset, endOffset] = node.range;
+    const inlineComment = node.type === Scalar.PLAIN ? /^[ \t]*(#.*)/.exec(yamlText.slice(endOffset))?.[1] : undefined;
+
+    if (inlineComment !== undefined) {
+        return `would lose ${quoteText(inlineComment)}, which YAML reads as a comment. ${QUOTE_ADVICE}, or move the comment to its own line`;
+    }
+
+    if (node.type === Scalar.QUOTE_DOUBLE && yamlText.slice(startOffset, endOffset).replace(INTENDED_ESCAPE_PATTERN, '').includes('\\')) {
+        return 'has a backslash, which YAML reads as an escape inside double quotes. Use single quotes';
+    }
+
+    return null;
+}

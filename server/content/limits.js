@@ -1,0 +1,13 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_TABLE_BYTES = 100 * BYTES_PER_MEGABYTE;
+export const MAX_DOCUMENT_BYTES = BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_BYTES = 25 * BYTES_PER_MEGABYTE;
+export const MAX_VIDEO_BYTES = 100 * BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_PIXELS = 50_000_000;
+export const MAX_HERO_COUNT = 2000;
+export const MAX_ID_LENGTH = 100;
+export const MAX_REGION_LENGTH = 40;
+export const MAX_CELL_LENGTH = 1000;
+export const MAX_HEADER_ROW_NUMBER = 20;
+export const MAX_ERRORS_PER_TABLE = 1000;

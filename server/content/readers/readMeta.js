@@ -1,0 +1,80 @@
+import {normalizeName} from '../../../src/core/heroes/normalizeName.js';
+import {compareStrings, groupElements} from '../collections.js';
+import {readTables} from '../tables/readTable.js';
+import {createPastDateParser} from '../values/dates.js';
+import {parseRegion} from '../values/text.js';
+import {checkRateUnits, createRateFields} from './metaRates.js';
+import {HERO_COLUMN_ALIASES, MATCHES_FIELD, RANK_FIELD, UNIT_ADVICE} from './statisticsFields.js';
+import {sortUniqueRows} from '../uniqueRows.js';
+
+const META_KEY = {
+    field: 'heroId',
+    getKey: ({dataDate, heroId}) => `${dataDate} ${heroId}`,
+    describeKey: ({heroId, rank, region, dataDate}) => `${heroId} in ${rank}, ${region} on ${dataDate}`,
+};
+
+export function createMetaFields({parseHeroId, today, assumePercent = false, unitAdvice = UNIT_ADVICE}) {
+    return {
+        heroId: {parse: parseHeroId, aliases: HERO_COLUMN_ALIASES},
+        rank: RANK_FIELD,
+        region: {parse: parseRegion},
+        ...createRateFields({assumePercent, unitAdvice}),
+        matches: MATCHES_FIELD,
+        dataDate: {parse: createPastDateParser(today), aliases: ['date']},
+    };
+}
+
+/** Returns the valid `rows` of a table with the meta fields, each with a MetaStat as its values. */
+export function convertMetaRows(source, rows, unitAdvice = UNIT_ADVICE) {
+    const validRows = rows.filter((row) => row.isValid);
+    validRows.forEach((row) => checkRateUnits(source, row, unitAdvice));
+
+    return validRows.map(({file, line, values}) => ({
+        file,
+        line,
+        values: {
+            heroId: values.heroId,
+            rank: values.rank,
+            region: values.region,
+            winRate: values.winRate?.fraction ?? null,
+            pickRate: values.pickRate?.fraction ?? null,
+            banRate: values.banRate?.fraction ?? null,
+            matches: values.matches ?? null,
+            dataDate: values.dataDate,
+        },
+    }));
+}
+
+export async function readMetaRows(source, files, {parseHeroId}) {
+    const {rows} = await readTables(source, files, {fields: createMetaFields({parseHeroId, today: source.today})});
+
+    return convertMetaRows(source, rows);
+}
+
+function isMixedCase(text) {
+    return text !== text.toLowerCase() && text !== text.toUpperCase();
+}
+
+/** Gives all rows of a region one spelling of it: a mixed-case one if there is any, then the most frequent. */
+function unifyRegionSpellings(rows) {
+    const rowsBySpelling = groupElements(rows, (row) => row.values.region);
+    const compareSpellings = (first, second) =>
+        isMixedCase(second) - isMixedCase(first) || rowsBySpelling.get(second).length - rowsBySpelling.get(first).length || compareStrings(first, second);
+
+    for (const spellings of groupElements(rowsBySpelling.keys(), normalizeName).values()) {
+        const [preferredSpelling, ...otherSpellings] = spellings.sort(compareSpellings);
+
+        for (const row of otherSpellings.flatMap((spelling) => rowsBySpelling.get(spelling))) {
+            row.values.region = preferredSpelling;
+        }
+    }
+}
+
+/** Returns a list of MetaStat records for each rank and region in `rows`, sorted by date and hero, and reports duplicates. */
+export function groupMetaRows(source, rows) {
+    unifyRegionSpellings(rows);
+
+    const tables = groupElements(rows, ({values}) => `${values.rank} ${values.region}`);
+
+    return [...tables.values()].map((tableRows) => sortUniqueRows(source, tableRows, META_KEY).map((row) => row.values));
+}
