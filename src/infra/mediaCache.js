@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import {IMAGE_PATH_PATTERN} from '#core/feed/mediaPaths.js';
 import {downloadFile} from './files/downloadFile.js';
-import {createPrivateDirectory, deletePath, listFiles, readBase64} from './files/fileOperations.js';
+import {createPrivateDirectory, deletePath, formatFileUri, listFiles, readBase64} from './files/fileOperations.js';
 import {memoizeUntilRejected} from './memoizeUntilRejected.js';
 
 export const RETRY_DELAY_MS = 5000;
@@ -123,7 +123,7 @@ export function createMediaCache({fileSystem, directory, resolveUrl, clock, maxB
     return {
         // Without an index, images load from the feed; the next download reads the directory again.
         loadIndex: () => readIndex().catch(() => {}),
-        getLocalUri: (path) => (sizesByPath.has(path) ? `file://${encodeURI(getFilePath(path))}` : null),
+        getLocalUri: (path) => (sizesByPath.has(path) ? formatFileUri(getFilePath(path)) : null),
         download,
         readDataUrl,
         prune,

@@ -46,3 +46,19 @@ export async function readBase64(fileSystem, path) {
 
     return base64;
 }
+
+/** Returns the text of a UTF-8 file, without a byte order mark. Rejects with a `URIError` if the file is not UTF-8. */
+export async function readText(fileSystem, path) {
+    // Hermes has no TextDecoder. `escape` turns each byte into %XX, which `decodeURIComponent` decodes natively as UTF-8.
+    const text = decodeURIComponent(escape(atob(await readBase64(fileSystem, path))));
+
+    return text.replace(/^\uFEFF/, '');
+}
+
+export function formatFileUri(path) {
+    return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function parseFileUri(uri) {
+    return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
