@@ -1,0 +1,30 @@
+/** Returns a map from the value of `field` to the record that has it. */
+export function indexByField(records, field) {
+    return new Map(records.map((record) => [record[field], record]));
+}
+
+export function calculateSum(values) {
+    return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Compares by code unit, which orders ISO dates and normalized names and is much faster on Hermes than `localeCompare`. */
+export function compareStrings(first, second) {
+    if (first === second) {
+        return 0;
+    }
+
+    return first < second ? -1 : 1;
+}
+
+/** Wraps `computeValue` so that it runs once per argument, which must be an immutable object. */
+export function memoizeByObject(computeValue) {
+    const valueByObject = new WeakMap();
+
+    return (object) => {
+        if (!valueByObject.has(object)) {
+            valueByObject.set(object, computeValue(object));
+        }
+
+        return valueByObject.get(object);
+    };
+}
