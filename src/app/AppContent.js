@@ -1,0 +1,23 @@
+import {settingsRecord} from '#core/settings/settingsRecord.js';
+import {ErrorBoundary} from './components/ErrorBoundary.js';
+import {ToastProvider} from './components/overlays/ToastProvider.js';
+import {useFeedSynchronization} from './hooks/useFeedSynchronization.js';
+import {useRecord} from './hooks/useRecord.js';
+import {RootNavigator} from './navigation/RootNavigator.js';
+import {ThemeProvider} from './theme/ThemeProvider.js';
+
+export function AppContent() {
+    const settings = useRecord(settingsRecord).value;
+
+    useFeedSynchronization();
+
+    return (
+        <ThemeProvider preference={settings.theme}>
+            <ToastProvider>
+                <ErrorBoundary>
+                    <RootNavigator />
+                </ErrorBoundary>
+            </ToastProvider>
+        </ThemeProvider>
+    );
+}

@@ -1,0 +1,16 @@
+import {Text as NativeText} from 'react-native';
+import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_FONT_SCALE, MAX_PARAGRAPH_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
+
+/** `variant` names a style in TEXT_STYLES and `color` names a palette colour. */
+export function Text({variant = 'body', color = 'textPrimary', style, ...textProps}) {
+    const {colors} = useTheme();
+
+    return (
+        <NativeText
+            maxFontSizeMultiplier={variant === 'paragraph' ? MAX_PARAGRAPH_FONT_SCALE : MAX_FONT_SCALE}
+            style={[TEXT_STYLES[variant], {color: colors[color]}, style]}
+            {...textProps}
+        />
+    );
+}

@@ -1,0 +1,12 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '#app/theme/ThemeProvider.js';
+
+export function Divider({style}) {
+    const {colors} = useTheme();
+
+    return <View style={[styles.divider, {backgroundColor: colors.border}, style]} />;
+}
+
+const styles = StyleSheet.create({
+    divider: {height: 1, opacity: 0.7},
+});

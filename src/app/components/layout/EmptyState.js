@@ -1,0 +1,36 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {RADIUS, SPACING} from '#app/theme/metrics.js';
+import {useTheme} from '#app/theme/ThemeProvider.js';
+import {Button} from '../controls/Button.js';
+import {Icon} from '../Icon.js';
+import {Text} from '../Text.js';
+
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+/** Fills the free space with an icon, a title, a sentence and, with `actionLabel`, a button. */
+export function EmptyState({icon, title, message, actionLabel, onAction, isActionBusy, testID}) {
+    const {colors} = useTheme();
+    const circleSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 64 : 104;
+
+    return (
+        <View style={styles.container} testID={testID}>
+            <View style={[styles.circle, {backgroundColor: colors.surface, borderColor: colors.border, height: circleSize, width: circleSize}]}>
+                <Icon color="accent" icon={icon} size={Math.round(circleSize * 0.44)} />
+            </View>
+            <Text role="heading" style={styles.text} variant="headline">
+                {title}
+            </Text>
+            <Text color="textSecondary" style={styles.text}>
+                {message}
+            </Text>
+            {actionLabel ? <Button isBusy={isActionBusy} label={actionLabel} onPress={() => onAction()} style={styles.action} /> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: {alignItems: 'center', flexGrow: 1, gap: SPACING.sm, justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg},
+    circle: {alignItems: 'center', borderRadius: RADIUS.full, borderWidth: 1, justifyContent: 'center', marginBottom: SPACING.sm},
+    text: {maxWidth: 330, textAlign: 'center'},
+    action: {marginTop: SPACING.md, minWidth: 160},
+});

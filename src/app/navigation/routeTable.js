@@ -1,0 +1,16 @@
+import {heroListRoutes} from './routes/heroListRoutes.js';
+import {metaRoutes} from './routes/metaRoutes.js';
+
+/**
+ * @typedef {object} RouteDefinition
+ * @property {string} name
+ * @property {Function} component Converts React Navigation's props to the ids and callbacks that a screen takes.
+ * @property {object} [options] Native stack options.
+ * @property {Function} [tabIcon] Makes the route a bottom tab.
+ */
+
+/** @type {RouteDefinition[]} Tabs appear in this order. */
+const ROUTES = [...metaRoutes, ...heroListRoutes];
+
+export const TAB_ROUTES = ROUTES.filter((route) => route.tabIcon);
+export const STACK_ROUTES = ROUTES.filter((route) => !route.tabIcon);

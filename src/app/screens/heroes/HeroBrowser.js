@@ -1,0 +1,57 @@
+import Users from 'lucide-react-native/icons/users';
+import {useCallback, useMemo, useState} from 'react';
+import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
+import {EMPTY_HERO_FILTER, HeroFilterBar} from '#app/components/heroes/HeroFilterBar.js';
+import {HeroGrid} from '#app/components/heroes/HeroGrid.js';
+import {HeroTile} from '#app/components/heroes/HeroTile.js';
+import {MyHeroesChip} from '#app/components/heroes/MyHeroesChip.js';
+import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
+import {EmptyState} from '#app/components/layout/EmptyState.js';
+import {useMyHeroes} from '#app/hooks/useMyHeroes.js';
+import {useScrollReset} from '#app/hooks/useScrollReset.js';
+import {filterHeroes} from '#core/heroes/filterHeroes.js';
+import {sortHeroesByName} from '#core/heroes/roster.js';
+
+const MIN_TILE_WIDTH = 74;
+
+/** The searchable, filterable grid of the whole roster. */
+export function HeroBrowser({heroes, onSelect, onRefresh}) {
+    const [filter, setFilter] = useState(EMPTY_HERO_FILTER);
+    const [isMyHeroesOnly, setIsMyHeroesOnly] = useState(false);
+    const {heroIds, isLoading} = useMyHeroes(isMyHeroesOnly);
+    const visibleHeroes = useMemo(() => filterHeroes(sortHeroesByName(heroes), {...filter, heroIds}), [filter, heroIds, heroes]);
+    const listRef = useScrollReset(JSON.stringify([filter, isMyHeroesOnly]));
+    const renderTile = useCallback((hero, width) => <HeroTile caption={hero.roles[0]} hero={hero} onPress={onSelect} width={width} />, [onSelect]);
+
+    function clearFilters() {
+        setFilter(EMPTY_HERO_FILTER);
+        setIsMyHeroesOnly(false);
+    }
+
+    if (heroes.length === 0) {
+        return (
+            <EmptyState
+                actionLabel="Refresh"
+                icon={Users}
+                message="The roster hasn’t been published. Check back soon."
+                onAction={onRefresh}
+                title="No heroes yet"
+            />
+        );
+    }
+
+    return (
+        <>
+            <HeroFilterBar accessory={<MyHeroesChip isSelected={isMyHeroesOnly} onChange={setIsMyHeroesOnly} />} filter={filter} onChange={setFilter} />
+            <HeroGrid
+                heroes={visibleHeroes}
+                ListEmptyComponent={isLoading ? null : <NoMatchingHeroes myHeroIds={heroIds} onClear={clearFilters} />}
+                maxColumnCount={4}
+                minTileWidth={MIN_TILE_WIDTH}
+                ref={listRef}
+                refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
+                renderTile={renderTile}
+            />
+        </>
+    );
+}

@@ -1,0 +1,41 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Globe from 'lucide-react-native/icons/globe';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Dropdown} from '#app/components/controls/Dropdown.js';
+import {createOptions, LANE_FILTER_OPTIONS, RANK_OPTIONS, RATE_OPTIONS} from '#app/components/controls/options.js';
+import {SegmentedControl} from '#app/components/controls/SegmentedControl.js';
+import {MyHeroesChip} from '#app/components/heroes/MyHeroesChip.js';
+import {ScrollRow} from '#app/components/layout/ScrollRow.js';
+import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {GLOBAL_REGION} from '#core/feed/enums.js';
+
+/** `regions` is null until it has loaded. The selected region stays an option even when the feed no longer lists it. */
+export const MetaFilters = memo(function MetaFilters({filters, regions, onChange}) {
+    const regionOptions = createOptions([...new Set([GLOBAL_REGION, ...(regions ?? []), filters.region])]);
+
+    return (
+        <>
+            <ScrollRow>
+                <Dropdown icon={Crown} label="Rank" onChange={(rank) => onChange({rank})} options={RANK_OPTIONS} value={filters.rank} />
+                <Dropdown icon={Globe} label="Region" onChange={(region) => onChange({region})} options={regionOptions} value={filters.region} />
+                <Dropdown label="Lane" onChange={(lane) => onChange({lane})} options={LANE_FILTER_OPTIONS} value={filters.lane} />
+            </ScrollRow>
+            <View style={styles.sortRow}>
+                <SegmentedControl
+                    label="Sort by"
+                    onChange={(sortKey) => onChange({sortKey})}
+                    options={RATE_OPTIONS}
+                    style={styles.sort}
+                    value={filters.sortKey}
+                />
+                <MyHeroesChip isSelected={filters.isMyHeroesOnly} onChange={(isMyHeroesOnly) => onChange({isMyHeroesOnly})} />
+            </View>
+        </>
+    );
+});
+
+const styles = StyleSheet.create({
+    sortRow: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs},
+    sort: {flex: 1},
+});

@@ -1,0 +1,51 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import {useMemo} from 'react';
+import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
+import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
+import {EmptyState} from '#app/components/layout/EmptyState.js';
+import {ListSkeleton} from '#app/components/layout/ListSkeleton.js';
+import {useMyHeroes} from '#app/hooks/useMyHeroes.js';
+import {formatRank} from '#core/format/labels.js';
+import {filterHeroes} from '#core/heroes/filterHeroes.js';
+import {buildMetaRows, sortMetaRows} from '#core/meta/metaRows.js';
+import {MetaTable} from './MetaTable.js';
+
+/** The list area of Meta: the table, or the reason why it has no rows. */
+export function MetaResults({feed, filters, onChangeFilters, onOpenHero}) {
+    const {roster, stats, trends} = feed.bodies;
+    const {rank, region, lane, sortKey, isMyHeroesOnly} = filters;
+    const {heroIds, isLoading: areMyHeroesLoading} = useMyHeroes(isMyHeroesOnly);
+    const rows = useMemo(
+        () => (roster && stats ? sortMetaRows(buildMetaRows({heroes: filterHeroes(roster.heroes, {lane, heroIds}), stats, trends}), sortKey) : []),
+        [heroIds, lane, roster, sortKey, stats, trends],
+    );
+
+    function renderEmptyState() {
+        const filterName = `${formatRank(rank)} · ${region}`;
+
+        if (feed.status === 'loading' || areMyHeroesLoading) {
+            return <ListSkeleton />;
+        }
+
+        if (feed.status === 'unavailable') {
+            return <ConnectOnce feed={feed} message={`Connect to load ${filterName}, or choose another rank or region.`} title="Not downloaded yet" />;
+        }
+
+        if (stats.length > 0 && (lane !== null || isMyHeroesOnly)) {
+            return <NoMatchingHeroes myHeroIds={heroIds} onClear={() => onChangeFilters({lane: null, isMyHeroesOnly: false})} />;
+        }
+
+        return (
+            <EmptyState
+                actionLabel="Refresh"
+                icon={ChartColumn}
+                isActionBusy={feed.isRequesting}
+                message={`Nothing is published for ${filterName}. Try another rank or region.`}
+                onAction={feed.refreshAll}
+                title="No data for this rank and region yet"
+            />
+        );
+    }
+
+    return <MetaTable emptyState={renderEmptyState()} filters={filters} onOpenHero={onOpenHero} onRefresh={feed.refreshAll} rows={rows} stats={stats} />;
+}

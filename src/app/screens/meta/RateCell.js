@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+import {Meter} from '#app/components/Meter.js';
+import {Text} from '#app/components/Text.js';
+import {formatRate} from '#core/format/numbers.js';
+
+/** The rates are already large, and their columns have a fixed width. */
+const MAX_RATE_FONT_SCALE = 1.05;
+const MIN_METER_FRACTION = 0.1;
+
+export function getRateColumnWidth(isCompact) {
+    return isCompact ? 48 : 54;
+}
+
+/** One rate of a Meta row. With a `meterFraction`, a bar below it shows its position among the other heroes. */
+export function RateCell({rate, color, meterFraction, isCompact}) {
+    return (
+        <View style={[styles.cell, {minWidth: getRateColumnWidth(isCompact)}]}>
+            <Text color={color} maxFontSizeMultiplier={MAX_RATE_FONT_SCALE} variant="number">
+                {formatRate(rate)}
+            </Text>
+            {meterFraction !== null && <Meter color={color} fraction={Math.max(meterFraction, MIN_METER_FRACTION)} style={styles.meter} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    cell: {alignItems: 'flex-end'},
+    meter: {marginBottom: -4, width: 42},
+});

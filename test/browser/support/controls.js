@@ -1,0 +1,4 @@
+export async function selectDropdownOption(page, dropdownLabel, optionLabel) {
+    await page.getByRole('button', {name: new RegExp(`^${dropdownLabel}:`)}).click();
+    await page.getByTestId('sheet').getByRole('radio', {name: optionLabel, exact: true}).click();
+}
