@@ -104,6 +104,7 @@ module.exports = [
         },
     },
     {files: ['dev/preview/**', 'test/browser/**', 'test/screenshots/**', 'benchmarks/**'], languageOptions: {globals: globals.browser}},
+    {files: ['test/support/**'], languageOptions: {globals: globals.jest}},
     layerBoundaries,
     phoneRuntimeLimits,
     restrictImports(['src/core/**'], [UI_LIBRARIES]),

@@ -1,5 +1,11 @@
+import {draftRoutes} from './routes/draftRoutes.js';
+import {gamesRoutes} from './routes/gamesRoutes.js';
+import {heroDetailRoutes} from './routes/heroDetailRoutes.js';
 import {heroListRoutes} from './routes/heroListRoutes.js';
+import {matchLogRoutes} from './routes/matchLogRoutes.js';
 import {metaRoutes} from './routes/metaRoutes.js';
+import {moreRoutes} from './routes/moreRoutes.js';
+import {newsRoutes} from './routes/newsRoutes.js';
 
 /**
  * @typedef {object} RouteDefinition
@@ -10,7 +16,7 @@ import {metaRoutes} from './routes/metaRoutes.js';
  */
 
 /** @type {RouteDefinition[]} Tabs appear in this order. */
-const ROUTES = [...metaRoutes, ...heroListRoutes];
+const ROUTES = [...metaRoutes, ...draftRoutes, ...heroListRoutes, ...heroDetailRoutes, ...newsRoutes, ...moreRoutes, ...gamesRoutes, ...matchLogRoutes];
 
 export const TAB_ROUTES = ROUTES.filter((route) => route.tabIcon);
 export const STACK_ROUTES = ROUTES.filter((route) => !route.tabIcon);
