@@ -42,6 +42,17 @@ export async function selectIfMigrated(database, query) {
     }
 }
 
+/** Throws unless the role of `client` can activate a release or, before the first publish, create the schema. */
+export async function assertWritable(client) {
+    const {rows} = await client.query(
+        "SELECT coalesce(has_table_privilege(to_regclass('active_release'), 'UPDATE'), has_schema_privilege('public', 'CREATE')) AS is_writable",
+    );
+
+    if (!rows[0].is_writable) {
+        throw new Error("The role in DATABASE_URL cannot write to this database. Use the editor's role, not the feed server's.");
+    }
+}
+
 // An `error` event without a listener ends the process. Ignoring it is safe: a pool discards the connection, and a client rejects its next query.
 function ignoreConnectionError() {}
 

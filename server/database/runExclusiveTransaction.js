@@ -1,8 +1,11 @@
+import {assertWritable} from './connection.js';
+
 /**
  * Runs `operation` in a transaction on `client`, after every earlier publish, rollback and prune has ended.
  * The lock does not block the feed servers, which only read.
  */
 export async function runExclusiveTransaction(client, operation) {
+    await assertWritable(client);
     await client.query('BEGIN');
 
     try {
