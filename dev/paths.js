@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {fileURLToPath} from 'node:url';
 
-export const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
+export const PROJECT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 export const GENERATED_DIRECTORY = path.join(PROJECT_DIRECTORY, '.generated');

@@ -14,9 +14,9 @@ import {readSampleCsv, SAMPLE_CONTENT_DIRECTORY} from '../sampleFiles.js';
 
 function listSkillIconPaths(heroId) {
     const filePath = path.join(SAMPLE_CONTENT_DIRECTORY, 'heroes', `${heroId}.yaml`);
-    const {skills = []} = existsSync(filePath) ? YAML.parse(readFileSync(filePath, 'utf8')) : {};
+    const heroDetails = existsSync(filePath) ? YAML.parse(readFileSync(filePath, 'utf8')) : null;
 
-    return [...new Set(skills.map((skill) => skill.icon).filter(Boolean))];
+    return [...new Set(heroDetails?.skills?.map((skill) => skill.icon).filter(Boolean))];
 }
 
 /**

@@ -2,7 +2,7 @@ import {drawShadedIcon} from './icons.js';
 import {drawRadialBackdrop} from './radial.js';
 import {drawGlow, drawStars} from './svg.js';
 
-const SECOND_HUE_OFFSET = 160;
+const SECOND_HUE_OFFSET = 120;
 
 /** The lightning bolt between the two sides, as fractions of the scene's long and short side. */
 const BOLT_POINTS = [

@@ -51,10 +51,10 @@ export function drawSkyline(scene) {
     const centre = {x: width / 2, y: height * 0.44};
 
     return `
-        ${defineVerticalGradient('sky', [formatHsl(hue - 25, 62, 10), formatHsl(hue - 10, 64, 28), formatHsl(hue + 10, 78, 58), formatHsl(hue + 30, 95, 82)])}
+        ${defineVerticalGradient('sky', [formatHsl(hue - 25, 62, 10), formatHsl(hue - 18, 64, 25), formatHsl(hue - 5, 78, 54), formatHsl(hue + 15, 95, 82)])}
         <rect width="${width}" height="${height}" fill="url(#sky)"/>
         ${drawStars({...scene, height: height * 0.45}, {count: 50, maxRadius: 8, color: 'white'})}
-        ${drawGlow({id: 'sun', ...centre, radius: shortSide * 0.75, color: formatHsl(hue + 20, 95, 72), opacity: 0.7})}
+        ${drawGlow({id: 'sun', ...centre, radius: shortSide * 0.75, color: formatHsl(hue, 95, 66), opacity: 0.55})}
         ${drawRepeated(3, (index) => `<circle cx="${centre.x}" cy="${centre.y}" r="${shortSide * (0.38 + index * 0.11)}" fill="white" fill-opacity="0.06"/>`)}
         ${drawShadedIcon({icon, hue, ...centre, size: shortSide * 0.66})}
         ${TOWER_ROWS.map((row) => drawTowerRow(scene, row)).join('')}`;
