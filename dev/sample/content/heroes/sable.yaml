@@ -29,7 +29,7 @@ combos:
   - title: Stay on your side
     steps:
       - Make the Final Offer to their assassin.
-      - If they cross, fire all three shots without moving.
+      - If they cross, stand still and fire three critical shots from Six Chambers.
       - Kick Up Dust as the stun ends.
 builds:
   - sourceLabel: "Global #3 Sable"
