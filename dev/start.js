@@ -21,7 +21,7 @@ async function startServers() {
     const feed = await startFeed({host, port: feedPort, isWatching: true, log: console.log});
 
     console.log('Starting the preview');
-    const preview = await startDevelopmentPreview({feedUrl: feed.url, hasFaultModes: feed.isStandIn, host, port: previewPort});
+    const preview = await startDevelopmentPreview({feedUrl: feed.url, contentDirectory: feed.contentDirectory, host, port: previewPort});
 
     console.log(`\nLanecall is ready in ${process.uptime().toFixed(1)} s\n\n  Preview  ${preview.url}\n  Feed     ${feed.url}\n`);
 }

@@ -23,6 +23,8 @@
 }
 
 .phone {
+    --scale: 1;
+
     background: var(--background);
     border: 10px solid #020306;
     border-radius: 34px;
@@ -31,8 +33,29 @@
         0 32px 80px #000a;
     flex: none;
     height: 844px;
+    margin: calc((var(--scale) - 1) * 432px) calc((var(--scale) - 1) * 205px);
     overflow: hidden;
+    scale: var(--scale);
     width: 390px;
+}
+
+/* A short window shows the whole frame at a smaller scale. The app's viewport remains 390 × 844. */
+@media (max-height: 879px) {
+    .phone {
+        --scale: 0.9;
+    }
+}
+
+@media (max-height: 799px) {
+    .phone {
+        --scale: 0.8;
+    }
+}
+
+@media (max-height: 709px) {
+    .phone {
+        --scale: 0.7;
+    }
 }
 
 .phone iframe {

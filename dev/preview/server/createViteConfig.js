@@ -27,7 +27,7 @@ function filterBuildLog(level, log, handleLog) {
     }
 }
 
-export function createViteConfig({feedUrl, hasFaultModes, isDevelopment}) {
+export function createViteConfig({feedUrl, contentDirectory, isDevelopment}) {
     return {
         configFile: false,
         root: path.join(import.meta.dirname, '..'),
@@ -38,7 +38,8 @@ export function createViteConfig({feedUrl, hasFaultModes, isDevelopment}) {
             __DEV__: isDevelopment,
             global: 'globalThis',
             'import.meta.env.FEED_URL': JSON.stringify(feedUrl),
-            'import.meta.env.HAS_FAULT_MODES': hasFaultModes,
+            'import.meta.env.CONTENT_SOURCE': JSON.stringify(contentDirectory ?? feedUrl),
+            'import.meta.env.HAS_FAULT_MODES': contentDirectory !== undefined,
         },
         resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions: EXTENSIONS},
         optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: {'.js': 'jsx'}}},

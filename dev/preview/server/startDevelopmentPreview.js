@@ -9,9 +9,9 @@ import {getServerUrl} from './getServerUrl.js';
  *
  * @returns {Promise<{url: string, close: () => Promise<void>}>}
  */
-export async function startDevelopmentPreview({feedUrl, hasFaultModes, host, port}) {
+export async function startDevelopmentPreview({feedUrl, contentDirectory, host, port}) {
     const server = await createServer({
-        ...createViteConfig({feedUrl, hasFaultModes, isDevelopment: true}),
+        ...createViteConfig({feedUrl, contentDirectory, isDevelopment: true}),
         // Two servers that share a dependency cache invalidate each other's modules.
         cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules', '.vite', String(port)),
         server: {host, port, strictPort: true},

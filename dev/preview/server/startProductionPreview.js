@@ -8,13 +8,13 @@ import {getServerUrl} from './getServerUrl.js';
 /**
  * Builds the preview for production in a temporary directory and serves it on a free port. `close` deletes the build.
  *
- * @param {{feedUrl: string, hasFaultModes?: boolean}} options `hasFaultModes` tells the panel that the feed is a stand-in.
+ * @param {{feedUrl: string, contentDirectory?: string}} options `contentDirectory` is set for a stand-in feed, and enables the panel's fault modes.
  * @returns {Promise<{url: string, close: () => Promise<void>}>}
  */
-export async function startProductionPreview({feedUrl, hasFaultModes = false}) {
+export async function startProductionPreview({feedUrl, contentDirectory}) {
     const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lanecall-preview-'));
     const deleteBuild = () => rm(outputDirectory, {recursive: true, force: true});
-    const config = mergeConfig(createViteConfig({feedUrl, hasFaultModes, isDevelopment: false}), {
+    const config = mergeConfig(createViteConfig({feedUrl, contentDirectory, isDevelopment: false}), {
         build: {outDir: outputDirectory, emptyOutDir: true},
         preview: {host: '127.0.0.1', port: 0},
     });

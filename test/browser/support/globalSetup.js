@@ -5,7 +5,7 @@ import {startFeed} from '../../../dev/startFeed.js';
 /** Starts the feed and the preview on free ports, and passes their URLs to the workers. Returns the teardown function. */
 export default async function startServers(config) {
     const feed = await startFeed();
-    const preview = await startProductionPreview({feedUrl: feed.url, hasFaultModes: feed.isStandIn});
+    const preview = await startProductionPreview({feedUrl: feed.url, contentDirectory: feed.contentDirectory});
 
     process.env.BROWSER_TEST_FEED_URL = feed.url;
     process.env.BROWSER_TEST_PREVIEW_URL = preview.url;
