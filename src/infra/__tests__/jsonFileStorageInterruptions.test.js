@@ -49,6 +49,14 @@ describe.each(CONFIGURATIONS)('JSON file storage on $platform with copyCount $co
             expect(await listValuesAfterDeath([], (storage) => storage.set('key', 'new'))).toEqual([null, 'new']);
         });
 
+        test('during two consecutive first writes leaves the key absent', async () => {
+            // A launch calls mkdir and readDir before its first writeFile.
+            await runUntilDeath(2, (storage) => storage.set('key', 'first'));
+            await runUntilDeath(2, (storage) => storage.set('key', 'second'));
+
+            expect(await openStorage().listKeys()).toEqual([]);
+        });
+
         test('during a later write leaves the previous value or the new one', async () => {
             expect(await listValuesAfterDeath(['oldest', 'previous'], (storage) => storage.set('key', 'new'))).toEqual(['previous', 'new']);
         });

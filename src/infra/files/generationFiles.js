@@ -71,12 +71,14 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
             }
         }
 
-        // An invalid first generation with no successor is an interrupted first write: the key never had a value.
-        if (generations.every((generation) => generation === FIRST_GENERATION)) {
-            return null;
+        if (generations.some((generation) => generation !== FIRST_GENERATION)) {
+            throw new Error(`No generation of storage key "${key}" contains valid JSON`);
         }
 
-        throw new Error(`No generation of storage key "${key}" contains valid JSON`);
+        // An invalid first generation with no successor is an interrupted first write: the key never had a value.
+        await deleteGenerations(generations);
+
+        return null;
     }
 
     async function writeValue(value, copyCount) {

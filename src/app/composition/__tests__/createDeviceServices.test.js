@@ -5,6 +5,7 @@ import {DialogDatePicker} from '#infra/device/DialogDatePicker.js';
 import {InlineDatePicker} from '#infra/device/InlineDatePicker.js';
 import {createDeviceServices} from '../createDeviceServices.js';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-fs', () => require('#test/fakes/fileSystem.js').createFakeFileSystem({platform: require('react-native').Platform.OS}));
