@@ -1,18 +1,36 @@
 import * as v from 'valibot';
-import {LANES} from '../feed/enums.js';
+import {findInvalidField} from './userMatch.js';
 
-const matchSchema = v.object({
-    ...v.entriesFromList(['id', 'heroId', 'heroName', 'playedOn', 'createdAt', 'updatedAt'], v.string()),
-    ...v.entriesFromList(['kills', 'deaths', 'assists'], v.number()),
-    result: v.picklist(['win', 'loss']),
-    lane: v.picklist(LANES),
-});
+/** Returns a sentence for the player about the first defect of `value`, or null if it is a list of UserMatch with distinct ids. */
+export function findMatchLogDefect(value) {
+    if (!Array.isArray(value)) {
+        return 'The list of matches is missing.';
+    }
 
-/** @type {import('../records/recordFormat.js').RecordDefinition} The value is the list of logged matches. */
+    const matchIds = new Set();
+
+    for (let index = 0; index < value.length; index++) {
+        const invalidField = findInvalidField(value[index]);
+
+        if (invalidField !== null) {
+            return `Match ${index + 1} has no valid “${invalidField}”.`;
+        }
+
+        if (matchIds.has(value[index].id)) {
+            return `Match ${index + 1} repeats the “id” of an earlier match.`;
+        }
+
+        matchIds.add(value[index].id);
+    }
+
+    return null;
+}
+
+/** @type {import('../records/recordFormat.js').RecordDefinition} The value is the list of UserMatch, in no particular order. */
 export const matchLogRecord = {
     key: 'matches',
     label: 'match log',
-    schema: v.array(matchSchema),
+    schema: v.custom((value) => findMatchLogDefect(value) === null),
     defaultValue: [],
     migrations: [],
 };

@@ -1,0 +1,76 @@
+import {useCallback, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {Divider} from '#app/components/layout/Divider.js';
+import {ADD_BUTTON_CLEARANCE} from './AddMatchButton.js';
+import {DeleteMatchesDialog} from './DeleteMatchesDialog.js';
+import {MatchLogRow} from './MatchLogRow.js';
+import {RowMenu} from './RowMenu.js';
+
+/**
+ * A list of swipeable rows, of which at most one is open. `createRow` converts one of `items` to a RowModel when it is rendered.
+ * `onPressRow` and `onEditRow` receive that RowModel, and must be stable for the rows to stay memoized.
+ */
+export function MatchLogList({items, createRow, heroesById, header, onPressRow, onEditRow}) {
+    const [openRowId, setOpenRowId] = useState(null);
+    const [isSwiping, setIsSwiping] = useState(false);
+    const [lastAction, setLastAction] = useState(null);
+
+    const startSwipe = useCallback((rowId) => {
+        setIsSwiping(true);
+        setOpenRowId((currentRowId) => (currentRowId === rowId ? rowId : null));
+    }, []);
+
+    const endSwipe = useCallback((rowId, isOpen) => {
+        setIsSwiping(false);
+        setOpenRowId(isOpen ? rowId : null);
+    }, []);
+
+    const runAction = useCallback(
+        (name, row) => {
+            setOpenRowId(null);
+            setLastAction({name, row});
+
+            if (name === 'press') {
+                onPressRow(row);
+            } else if (name === 'edit') {
+                onEditRow(row);
+            }
+        },
+        [onEditRow, onPressRow],
+    );
+
+    const renderRow = ({item}) => (
+        <MatchLogRow
+            createRow={createRow}
+            heroesById={heroesById}
+            isOpen={item.id === openRowId}
+            item={item}
+            onAction={runAction}
+            onSwipeEnd={endSwipe}
+            onSwipeStart={startSwipe}
+        />
+    );
+
+    return (
+        <>
+            <FlatList
+                contentContainerStyle={styles.content}
+                data={items}
+                initialNumToRender={10}
+                ItemSeparatorComponent={Divider}
+                ListHeaderComponent={header}
+                onScrollBeginDrag={() => setOpenRowId(null)}
+                renderItem={renderRow}
+                scrollEnabled={!isSwiping}
+                testID="match-log-list"
+                windowSize={5}
+            />
+            {lastAction?.name === 'menu' && <RowMenu onAction={runAction} onClose={() => setLastAction(null)} row={lastAction.row} />}
+            {lastAction?.name === 'delete' && <DeleteMatchesDialog onClose={() => setLastAction(null)} row={lastAction.row} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {paddingBottom: ADD_BUTTON_CLEARANCE},
+});
