@@ -1,0 +1,82 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import {useState} from 'react';
+import {Button} from '#app/components/controls/Button.js';
+import {FeedContent} from '#app/components/feed/FeedContent.js';
+import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
+import {Screen} from '#app/components/layout/Screen.js';
+import {StackHeader} from '#app/components/layout/StackHeader.js';
+import {useFeed} from '#app/hooks/useFeed.js';
+import {BUILDS_KEY, getTrendsKey, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
+import {indexHeroesById} from '#core/heroes/roster.js';
+import {BuildsTab} from './builds/BuildsTab.js';
+import {CollapsingLayout} from './CollapsingLayout.js';
+import {combineFeeds} from './combineFeeds.js';
+import {GuidesTab} from './guides/GuidesTab.js';
+import {HeroBackdrop} from './header/HeroBackdrop.js';
+import {HeroHeader} from './header/HeroHeader.js';
+import {HeroTabs} from './header/HeroTabs.js';
+import {StarButton} from './header/StarButton.js';
+import {HeroDetailSkeleton} from './HeroDetailSkeleton.js';
+import {HeroNotFound} from './HeroNotFound.js';
+import {LoreTab} from './lore/LoreTab.js';
+import {OverviewTab} from './overview/OverviewTab.js';
+import {SkillsTab} from './skills/SkillsTab.js';
+import {useHeroStatistics} from './useHeroStatistics.js';
+
+export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCompare, onOpenHero, onOpenGuide, onOpenPost}) {
+    const [tab, setTab] = useState(initialTab);
+    const rosterFeed = useFeed({roster: HEROES_KEY});
+    const statistics = useHeroStatistics();
+    const trendsFeed = useFeed({trends: getTrendsKey(statistics.rank, statistics.region)});
+    const buildsFeed = useFeed({builds: BUILDS_KEY});
+    const guidesFeed = useFeed({guides: GUIDES_KEY}, {posts: NEWS_KEY});
+    const feed = combineFeeds([rosterFeed, statistics.statsFeed, statistics.matrixFeed, trendsFeed, buildsFeed, guidesFeed]);
+    const {roster} = feed.bodies;
+    const hero = roster && indexHeroesById(roster.heroes).get(heroId);
+
+    if (!hero) {
+        return (
+            <Screen testID="hero-detail-screen">
+                <StackHeader onBack={onBack} />
+                <FeedContent feed={feed} skeleton={<HeroDetailSkeleton />}>
+                    {() => <HeroNotFound onBack={onBack} />}
+                </FeedContent>
+            </Screen>
+        );
+    }
+
+    return (
+        <Screen isTopInsetIgnored testID="hero-detail-screen">
+            <CollapsingLayout
+                actions={
+                    <>
+                        <Button icon={ArrowLeftRight} isCompact label="Compare" onPress={onCompare} variant="text" />
+                        <StarButton hero={hero} />
+                    </>
+                }
+                backdrop={<HeroBackdrop hero={hero} />}
+                contentKey={tab}
+                header={
+                    <HeroHeader
+                        filterLabel={statistics.statsFilterLabel}
+                        hero={hero}
+                        stats={statistics.statsFeed.bodies.stats}
+                        status={statistics.statsFeed.status}
+                    />
+                }
+                onBack={onBack}
+                onRefresh={feed.refreshAll}
+                tabs={<HeroTabs onChange={setTab} value={tab} />}
+                title={hero.name}>
+                <LastUpdatedBanner feed={feed} />
+                {tab === 'overview' && (
+                    <OverviewTab hero={hero} heroes={roster.heroes} onOpenHero={onOpenHero} statistics={statistics} trendsFeed={trendsFeed} />
+                )}
+                {tab === 'skills' && <SkillsTab feed={rosterFeed} hero={hero} />}
+                {tab === 'builds' && <BuildsTab feed={buildsFeed} hero={hero} items={roster.items} />}
+                {tab === 'guides' && <GuidesTab feed={guidesFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} />}
+                {tab === 'lore' && <LoreTab feed={rosterFeed} hero={hero} />}
+            </CollapsingLayout>
+        </Screen>
+    );
+}

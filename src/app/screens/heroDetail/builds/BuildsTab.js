@@ -1,0 +1,27 @@
+import Hammer from 'lucide-react-native/icons/hammer';
+import {FeedContent} from '#app/components/feed/FeedContent.js';
+import {listHeroBuilds} from '#core/heroDetail/heroContent.js';
+import {CardSkeleton} from '../CardSkeleton.js';
+import {EmptyTab} from '../EmptyTab.js';
+import {TabContent} from '../TabContent.js';
+import {BuildCard} from './BuildCard.js';
+
+export function BuildsTab({hero, items, feed}) {
+    function renderBuilds({builds}) {
+        const heroBuilds = listHeroBuilds(builds, items, hero.id);
+
+        if (heroBuilds.length === 0) {
+            return <EmptyTab feed={feed} icon={Hammer} message={`Item sets for ${hero.name} haven’t been published.`} title="No builds yet" />;
+        }
+
+        return heroBuilds.map((build) => <BuildCard build={build} key={build.id} />);
+    }
+
+    return (
+        <TabContent>
+            <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={2} height={196} />}>
+                {renderBuilds}
+            </FeedContent>
+        </TabContent>
+    );
+}

@@ -1,0 +1,51 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '#app/components/Badge.js';
+import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
+import {TierBadge} from '#app/components/heroes/TierBadge.js';
+import {Text} from '#app/components/Text.js';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
+import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {formatCalendarDate} from '#core/format/dates.js';
+import {buildMetaRows} from '#core/meta/metaRows.js';
+import {Caption} from '../Caption.js';
+import {HeroRates} from './HeroRates.js';
+
+export const PORTRAIT_SIZE = 96;
+
+const COMPACT_PORTRAIT_SIZE = 76;
+
+/** `stats` holds the MetaStat rows for `filterLabel`, and is null unless `status` is `ready`. */
+export const HeroHeader = memo(function HeroHeader({hero, stats, status, filterLabel}) {
+    const isCompact = useIsCompact();
+    const [metaRow] = stats === null ? [] : buildMetaRows({heroes: [hero], stats});
+
+    return (
+        <View style={styles.header} testID="hero-header">
+            <View style={styles.identity}>
+                <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : PORTRAIT_SIZE} />
+                <View style={styles.text}>
+                    <Text role="heading" variant={isCompact ? 'tabTitle' : 'heroName'}>
+                        {hero.name}
+                    </Text>
+                    <View style={styles.badges}>
+                        {[...hero.roles, ...hero.lanes].map((label) => (
+                            <Badge key={label} label={label} />
+                        ))}
+                        {metaRow?.tier && <TierBadge tier={metaRow.tier} />}
+                    </View>
+                    {hero.releaseDate !== null && <Caption style={styles.releaseDate}>Released {formatCalendarDate(hero.releaseDate)}</Caption>}
+                </View>
+            </View>
+            <HeroRates filterLabel={filterLabel} metaRow={metaRow} status={status} />
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    header: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs},
+    identity: {alignItems: 'center', flexDirection: 'row', gap: SPACING.lg},
+    text: {flex: 1},
+    badges: {alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xxs},
+    releaseDate: {marginTop: 6},
+});

@@ -1,0 +1,27 @@
+import {Section} from '#app/components/layout/Section.js';
+import {Caption} from '../Caption.js';
+import {SectionFeedContent} from '../SectionFeedContent.js';
+import {TabContent} from '../TabContent.js';
+import {HeroProfile} from './HeroProfile.js';
+import {MatchupLists} from './MatchupLists.js';
+import {MatchupSection} from './MatchupSection.js';
+import {RateHistoryCard} from './RateHistoryCard.js';
+
+/** `statistics` is the result of `useHeroStatistics`. */
+export function OverviewTab({hero, heroes, statistics, trendsFeed, onOpenHero}) {
+    const {statsFilterLabel, matrixFeed, matrixFilterLabel} = statistics;
+
+    return (
+        <TabContent>
+            <HeroProfile hero={hero} />
+            <Section accessory={<Caption>{statsFilterLabel}</Caption>} label="Trend" testID="trend-section">
+                <SectionFeedContent feed={trendsFeed} skeletonHeight={260}>
+                    {({trends}) => <RateHistoryCard hero={hero} trends={trends} />}
+                </SectionFeedContent>
+            </Section>
+            <MatchupSection feed={matrixFeed} filterLabel={matrixFilterLabel} label="Matchups">
+                {(matrix) => <MatchupLists filterLabel={matrixFilterLabel} hero={hero} heroes={heroes} matrix={matrix} onOpenHero={onOpenHero} />}
+            </MatchupSection>
+        </TabContent>
+    );
+}

@@ -1,0 +1,49 @@
+import {compareStrings, indexByField} from '../collections.js';
+import {formatNumber} from '../format/numbers.js';
+
+function filterByHero(records, heroId) {
+    return records.filter((record) => record.heroId === heroId);
+}
+
+function compareNewestFirst(first, second) {
+    return compareStrings(second.publishedAt, first.publishedAt);
+}
+
+export function listHeroSkills(skills, heroId) {
+    return filterByHero(skills, heroId).sort((first, second) => first.order - second.order);
+}
+
+export function listHeroCombos(combos, heroId) {
+    return filterByHero(combos, heroId);
+}
+
+/** Returns the hero's builds, each with its `items`. An item is null when the roster, which is cached separately, lacks it. */
+export function listHeroBuilds(builds, items, heroId) {
+    const itemById = indexByField(items, 'id');
+
+    return filterByHero(builds, heroId).map((build) => ({...build, items: build.itemIds.map((itemId) => itemById.get(itemId) ?? null)}));
+}
+
+export function listHeroGuides(guides, heroId) {
+    return filterByHero(guides, heroId).sort(compareNewestFirst);
+}
+
+export function listHeroNews(posts, heroId) {
+    return posts.filter((post) => post.heroIds.includes(heroId)).sort(compareNewestFirst);
+}
+
+export function listLoreParagraphs(lore) {
+    return lore
+        .split(/\n\s*\n/)
+        .map((paragraph) => paragraph.trim())
+        .filter(Boolean);
+}
+
+/** A skill whose `cooldownSec` is null is a passive. */
+export function formatCooldown(cooldownSec) {
+    if (cooldownSec === null) {
+        return 'Passive';
+    }
+
+    return cooldownSec === 0 ? 'No cooldown' : `${formatNumber(cooldownSec)} s`;
+}
