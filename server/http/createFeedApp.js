@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {LogController} from 'fastify';
+import helmet from 'helmet';
 import {handleError} from './handleError.js';
 import {addHealthRoute} from './healthRoute.js';
 import {HttpError} from './HttpError.js';
@@ -16,10 +16,11 @@ const LOG_SERIALIZERS = {
     err: (error) => ({type: error.name, code: error.code, message: error.message, stack: error.stack}),
 };
 
-const HELMET_OPTIONS = {
+// @fastify/helmet would build this middleware again for every request.
+const setSecurityHeaders = helmet({
     contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"]}},
     crossOriginResourcePolicy: {policy: 'cross-origin'},
-    // These apply only to HTML documents and browser plugins, and would double the size of a 304.
+    // These apply only to HTML documents and browser plugins, and would enlarge every 304.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
     referrerPolicy: false,
@@ -27,7 +28,7 @@ const HELMET_OPTIONS = {
     xDownloadOptions: false,
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
-};
+});
 
 const CORS_OPTIONS = {origin: '*', methods: 'GET, HEAD', allowedHeaders: 'If-None-Match, Range', exposedHeaders: 'ETag', maxAge: 86400};
 
@@ -47,12 +48,13 @@ export async function createFeedApp({repository, rateLimitPerMinute, trustedProx
     const app = Fastify({
         logger: {level: logLevel, serializers: LOG_SERIALIZERS},
         logController: new LogController({disableRequestLogging: true}),
+        childLoggerFactory: (logger) => logger,
         requestTimeout: REQUEST_TIMEOUT_MS,
         return503OnClosing: false,
         trustProxy: trustedProxies,
     });
 
-    await app.register(helmet, HELMET_OPTIONS);
+    app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
     await app.register(cors, CORS_OPTIONS);
     await app.register(rateLimit, {max: rateLimitPerMinute, timeWindow: '1 minute', addHeadersOnExceeding: OMITTED_RATE_LIMIT_HEADERS});
 
