@@ -1,5 +1,11 @@
+import {StyleSheet} from 'react-native';
 import {Text} from '#app/components/Text.js';
 
-export function Caption(textProps) {
-    return <Text color="textSecondary" variant="caption" {...textProps} />;
+/** Secondary text that wraps inside a row. */
+export function Caption({style, ...textProps}) {
+    return <Text color="textSecondary" style={[styles.caption, style]} variant="caption" {...textProps} />;
 }
+
+const styles = StyleSheet.create({
+    caption: {flexShrink: 1},
+});

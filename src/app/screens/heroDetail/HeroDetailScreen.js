@@ -8,6 +8,7 @@ import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {useFeed} from '#app/hooks/useFeed.js';
 import {BUILDS_KEY, getTrendsKey, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
 import {indexHeroesById} from '#core/heroes/roster.js';
+import {HeroStatsPanel} from '../matchLog/HeroStatsPanel.js';
 import {BuildsTab} from './builds/BuildsTab.js';
 import {CollapsingLayout} from './CollapsingLayout.js';
 import {combineFeeds} from './combineFeeds.js';
@@ -23,7 +24,7 @@ import {OverviewTab} from './overview/OverviewTab.js';
 import {SkillsTab} from './skills/SkillsTab.js';
 import {useHeroStatistics} from './useHeroStatistics.js';
 
-export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCompare, onOpenHero, onOpenGuide, onOpenPost}) {
+export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCompare, onOpenHero, onOpenGuide, onOpenPost, onLogMatch, onOpenMatches}) {
     const [tab, setTab] = useState(initialTab);
     const rosterFeed = useFeed({roster: HEROES_KEY});
     const statistics = useHeroStatistics();
@@ -76,6 +77,7 @@ export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCom
                 {tab === 'builds' && <BuildsTab feed={buildsFeed} hero={hero} items={roster.items} />}
                 {tab === 'guides' && <GuidesTab feed={guidesFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} />}
                 {tab === 'lore' && <LoreTab feed={rosterFeed} hero={hero} />}
+                {tab === 'myStats' && <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />}
             </CollapsingLayout>
         </Screen>
     );

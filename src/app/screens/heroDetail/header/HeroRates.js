@@ -56,5 +56,5 @@ export function HeroRates({metaRow, status, filterLabel}) {
 const styles = StyleSheet.create({
     rates: {flexDirection: 'row'},
     captionRow: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center', paddingVertical: SPACING.sm},
-    caption: {flexShrink: 1, textAlign: 'center'},
+    caption: {textAlign: 'center'},
 });
