@@ -1,7 +1,7 @@
 lore: |
   After the sun was shot, it set, and for a while everyone was glad. Then the night went on. It occurred to people that the sun might be dead, or offended.
 
-  In Highmarch a novice named Aurel had the job of ringing the dawn bell. No one had told him to stop, so at the usual hour he climbed the tower in the dark and rang it. Nothing happened. He rang for thirty-one hours, until the rope was red, and then a thin gray line appeared in the east like someone opening a door to see who kept knocking.
+  In Highmarch a novice named Aurel had the job of ringing the dawn bell. No one had told him to stop, so at the usual hour he climbed the tower in the dark and rang it. Nothing happened. He rang for two days, until the rope was red, and then a thin gray line appeared in the east like someone opening a door to see who kept knocking.
 
   The College of Hours has since proved that the sun would have risen anyway. Aurel has read the proof and finds it convincing. He has not missed a morning.
 skills:

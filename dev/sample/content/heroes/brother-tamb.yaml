@@ -1,5 +1,5 @@
 lore: |
-  The Order of the Open Hand may own nothing, and its brothers must pass on whatever they are given before sundown. Most take this to mean bread. Tamb, a literal man, was once punched by a carter outside Barleymead, and carried the punch eleven miles in growing anxiety before he met someone who was beating a donkey.
+  The Order of the Open Hand may own nothing, and its brothers must pass on whatever they are given before sundown. Most take this to mean bread. Tamb, a literal man, was once punched by a carter outside Barleymead, and carried the punch sixteen miles in growing anxiety before he met someone who was beating a donkey.
 
   He has since become a sort of postal service. People give him what they cannot keep: a grief, a fever, a piece of their mind for a cousin in Saltgate. He finds that nearly everything is needed somewhere. A widow’s anger once got a whole village through a flood.
 

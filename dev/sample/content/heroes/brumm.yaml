@@ -1,5 +1,5 @@
 lore: |
-  House rules of the Pick and Barrel, Deephold, B. Brumm, landlord. No singing before the second pint. No stopping after the fifth. Axes go in the stand provided. Anyone who starts a fight will be put outside, and patrons are reminded that outside is nine hundred feet straight up.
+  House rules of the Pick and Barrel, Deephold, B. Brumm, landlord. No singing before the second pint. No stopping after the fifth. Axes go in the stand provided. Anyone who starts a fight will be put outside, and patrons are reminded that outside is half a mile straight up.
 
   Miners from the fallen gallery drink free, and so do their families, for good. Members of the Mining Council will find that we are closed.
 

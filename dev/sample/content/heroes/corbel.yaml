@@ -1,7 +1,7 @@
 lore: |
   The mason who carved the north roof of Highmarch Cathedral knew that nobody would ever see it from the ground. She did the backs of the ears anyway. She did the pads of the feet, and the ridges inside the mouth, and on her last day, with the scaffold already coming down, she patted him on the head and said, “Keep an eye on things.”
 
-  So he has. He has watched eleven generations cross the square. He knows who leaves bread on whose step, and who takes the long way home to pass a certain window. For centuries it did not occur to him to do more than drain the gutter.
+  So he has. He has watched fourteen generations cross the square. He knows who leaves bread on whose step, and who takes the long way home to pass a certain window. For centuries it did not occur to him to do more than drain the gutter.
 
   Then one night he saw a man follow a girl into Candle Lane. Corbel weighs two tons. He only had to lean.
 skills:

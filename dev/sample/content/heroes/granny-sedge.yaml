@@ -3,7 +3,7 @@ lore: |
 
   Stir widdershins until he is about four inches long. Put him out with the others. (You do not eat the surveyor, whatever did you think? The pudding is suet and plums. He is only the reason you’re in the mood for it.)
 
-  Serves one, these days. My sisters have gone off to be in fairy tales and never write. But the marsh is still wet, and the prince comes Sundays, and there are eleven hundred newts out there who have had time to think and are turning into quite nice people.
+  Serves one, these days. My sisters have gone off to be in fairy tales and never write. But the marsh is still wet, and the prince comes Sundays, and there are two hundred newts out there who have had time to think and are turning into quite nice people.
 skills:
   - name: Something on the Stove
     icon: skills/granny-sedge/cauldron.jpg

@@ -1,5 +1,5 @@
 lore: |
-  The horde that came over the Horns in the hungry year was the most feared in history, and historians still argue about why it stopped. Gruvna can tell them. She was its cook. She had been saying for nine hundred miles that nobody really wanted to sack Highmarch, they just hadn’t had a proper breakfast, and at Barleymead she finally got hold of some eggs.
+  The horde that came over the Horns in the hungry year was the most feared in history, and historians still argue about why it stopped. Gruvna can tell them. She was its cook. She had been saying for the whole march that nobody really wanted to sack Highmarch, they just hadn’t had a proper breakfast, and at Barleymead she finally got hold of some eggs.
 
   Forty thousand orcs sat down in a field. Afterward there was a long silence, and the warlord said that he might like to keep bees.
 
@@ -32,7 +32,7 @@ builds:
     itemIds: [iron-sabatons, feast-horn, war-cleaver, oak-heart, cinder-mail, mist-cloak]
     emblem: Duelist
     spell: Sidestep
-  - sourceLabel: "Americas #4 Gruvna"
+  - sourceLabel: "Latin America #4 Gruvna"
     patch: "2.2"
     itemIds: [pilgrim-sandals, feast-horn, barbed-hook, echo-blade, thorn-plate, last-light]
     emblem: Bulwark

@@ -32,7 +32,7 @@ builds:
     itemIds: [rune-slippers, rime-staff, ember-tome, star-crown, hollow-prism, jade-ward]
     emblem: Arcanist
     spell: Sidestep
-  - sourceLabel: "Americas #1 Ignar"
+  - sourceLabel: "North America #1 Ignar"
     patch: "2.3"
     itemIds: [steady-greaves, ember-tome, night-chalice, rime-staff, cinder-mail, hollow-prism]
     emblem: Duelist

@@ -1,5 +1,5 @@
 lore: |
-  The Horns Mountain Post promises delivery to any address, and in nineteen years Kestrane has made good on it through avalanche, siege and one volcanic wedding. She has delivered to hermits who moved specifically to avoid her.
+  The Horns Mountain Post promises delivery to any address, and in thirty years Kestrane has made good on it through avalanche, siege and one volcanic wedding. She has delivered to hermits who moved specifically to avoid her.
 
   One letter remains at the bottom of her bag. It was there when she inherited the route, and when her predecessor did. The envelope is scorched along one edge and says only: To whoever wins.
 

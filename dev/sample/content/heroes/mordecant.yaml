@@ -17,7 +17,7 @@ skills:
     cooldownSec: 16
     description: Steps into the shadow of a nearby hero from either team and travels with them, untargetable, for up to 2.5 seconds.
   - name: Foreclose
-    icon: skills/mordecant/contract.jpg
+    icon: skills/mordecant/shadow-grasp.jpg
     cooldownSec: 45
     description: Tears away the target’s shadow, dealing 300 physical damage and their whole debt as true damage.
 combos:

@@ -1,7 +1,7 @@
 lore: |
   The queens of Sekhra were believed to command the river. Nefra, crowned at fourteen, tried it once in private and then sent for books on hydraulics.
 
-  The court was scandalized. She was seen in a ditch. She sold the funeral barge, the golden sandals and her own half-built tomb, and spent the money on nine hundred miles of canal, following the dry bed up into the mountains to find where the river had hidden since the Long Noon. It was in a cave, much reduced, and did not want to come out. She sat with it for a year and showed it the drawings.
+  The court was scandalized. She was seen in a ditch. She sold the funeral barge, the golden sandals and her own half-built tomb, and spent the money on three hundred miles of canal, following the dry bed up into the mountains to find where the river had hidden since the Long Noon. It was in a cave, much reduced, and did not want to come out. She sat with it for a year and showed it the drawings.
 
   It follows her everywhere now. The people say that this proves the queens command the river, and she has given up explaining.
 skills:

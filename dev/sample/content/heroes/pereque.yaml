@@ -32,7 +32,7 @@ combos:
       - Attack the tank while Say It Again shares the bounces.
       - Finish the back line with Word for Thunder.
 builds:
-  - sourceLabel: "Americas #1 Perequé"
+  - sourceLabel: "Latin America #1 Perequé"
     patch: "2.4"
     itemIds: [swift-treads, storm-quiver, giant-bane, gale-edge, red-thirst, jade-ward]
     emblem: Deadeye

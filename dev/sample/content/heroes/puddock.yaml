@@ -1,7 +1,7 @@
 lore: |
   Once upon a time a prince was rude to an old woman in a swamp, and she turned him into a frog until such time as he should be kissed. This is usually where the trouble starts.
 
-  But the prince had never before been good at anything, and he was a superb frog. He could jump eleven times his own length. Nobody wanted him to invade anywhere. He sat in warm mud with his eyes sticking out and felt, for the first time, equal to his responsibilities.
+  But the prince had never before been good at anything, and he was a superb frog. He could jump twenty times his own length. Nobody wanted him to invade anywhere. He sat in warm mud with his eyes sticking out and felt, for the first time, equal to his responsibilities.
 
   His parents have since offered half the kingdom to whoever kisses him, and the Mirefold is overrun with princesses in waders. Puddock fights at Threeways for a restraining order. He visits the old woman on Sundays, and is very polite, and lives happily, so far.
 skills:
@@ -33,7 +33,7 @@ builds:
     itemIds: [steady-greaves, rally-banner, oak-heart, mercy-bell, deep-anchor, mist-cloak]
     emblem: Shepherd
     spell: Shake Off
-  - sourceLabel: "Americas #5 Puddock"
+  - sourceLabel: "Latin America #5 Puddock"
     patch: "2.3"
     itemIds: [pilgrim-sandals, spring-flask, blight-vial, cinder-mail, jade-ward, tower-shield]
     emblem: Bulwark

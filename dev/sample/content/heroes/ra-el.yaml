@@ -6,7 +6,7 @@ lore: |
   For saving the world they carved his name on every wall, and for breaking his oath they chiseled it off again. The sun has not forgotten him either. Wherever Ra'el stands it is directly overhead, watching. He has come to Threeways to pull out the arrow and apologize.
 skills:
   - name: No Shadow
-    icon: skills/ra-el/sunbeams.jpg
+    icon: skills/ra-el/sun.jpg
     description: Gains 3% damage for each second that the enemy team can see him, up to 24%. The bonus is lost the moment he is hidden.
   - name: Sunlance
     icon: skills/ra-el/sun-spear.jpg

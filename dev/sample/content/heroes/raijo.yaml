@@ -1,5 +1,5 @@
 lore: |
-  Lightning killed his teacher on a clear day, in the middle of a sentence. She had been saying, “The whole art of the sword is simply”
+  Lightning killed his teacher on a clear day, in the middle of a sentence. She had been saying, “The whole art of the sword is simply…”
 
   Raijo climbed the highest peak in the Isles and demanded the rest. He stood in every storm for twenty years with his blade drawn. He was struck eleven times. The twelfth time, he parried.
 

@@ -1,9 +1,9 @@
 lore: |
   HERE LIES SETHUK, Overseer of Granaries, who was never late. CURSED BE HE who breaks this seal. May his bread be sand. May his sandals part from him in a public place.
 
-  Below, scratched from the inside: It has been nine hundred years and nobody has broken the seal. I may have overdone the curse. Below that: The part about the sandals is negotiable. Below that: There is some quite good jewelry in here. Second passage on the left. I have disarmed the pit.
+  Below, scratched from the inside: It has been seven centuries and nobody has broken the seal. I may have overdone the curse. Below that: The part about the sandals is negotiable. Below that: There is some quite good jewelry in here. Second passage on the left. I have disarmed the pit.
 
-  Below that, in fresh chalk, on the outside: Queen’s canal came through the wall on Thursday. Met eleven engineers! Held on to one for slightly too long. Have gone to Threeways, where I am told that people come right up to you. Tomb to let.
+  Below that, in fresh chalk, on the outside: Queen’s canal came through the wall on Thursday. Met three engineers! Held on to one for slightly too long. Have gone to Threeways, where I am told that people come right up to you. Tomb to let.
 skills:
   - name: Well Preserved
     icon: skills/sethuk/egyptian-urns.jpg

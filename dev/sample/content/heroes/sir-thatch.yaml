@@ -1,5 +1,5 @@
 lore: |
-  A banished knight, passing through Barleymead with no more use for his surcoat, hung it on a scarecrow. Being in a bitter mood, he also tapped it on both shoulders and told it to defend the weak. He had forgotten that he was still, technically, entitled to do that.
+  A banished knight, passing through Barleymead with no more use for his surcoat, hung it on a scarecrow with a bucket for a head. Being in a bitter mood, he also tapped it on both shoulders and told it to defend the weak. He had forgotten that he was still, technically, entitled to do that.
 
   Sir Thatch got down from his pole at dawn and has been unbearable ever since. He says “prithee.” He has sworn eternal devotion to a weathervane. He has been burned, trampled, threshed and partly eaten by a horse, and each time has gathered himself up and asked whether the varlet yields.
 

@@ -1,5 +1,5 @@
 lore: |
-  Brasswick has eleven thousand chimneys and used to send children up all of them. The sweeps had a rule: count in at the bottom, count out at the top. One evening in the great stack at Ferrule Works they counted twelve in and thirteen out.
+  Brasswick has eight thousand chimneys and used to send children up all of them. The sweeps had a rule: count in at the bottom, count out at the top. One evening in the great stack at Ferrule Works they counted twelve in and thirteen out.
 
   Nobody liked to say anything. The extra one had a mask like theirs and a cough like theirs, and worked hard, so they gave it a share of the bread. When the foreman came to dock their pay, it looked at him, and every chimney in the street breathed in.
 

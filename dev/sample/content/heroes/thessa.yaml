@@ -1,7 +1,7 @@
 lore: |
-  From the Vael Evening Review: Thessa’s new exhibition is a puzzling departure. Her early work, including Burglar, Startled Burglar and the monumental Eleven Men with a Net, was praised for a realism that no chisel could match. The present show consists of one small clay bowl. It is lopsided. There is a thumbprint in the rim.
+  From the Vael Evening Review: Thessa’s new exhibition is a puzzling departure. Her early work, including Burglar, Startled Burglar and the monumental Five Men with a Net, was praised for a realism that no chisel could match. The present show consists of one small clay bowl. It is lopsided. There is a thumbprint in the rim.
 
-  The artist, interviewed through a curtain, says that it took her nine years and is the first thing she has ever actually made. She says the others merely happened to her. She asked whether this critic thought it would hold soup, and the snakes could be heard shushing each other for the answer.
+  The artist, interviewed through a curtain, says that it took her six years and is the first thing she has ever actually made. She says the others merely happened to her. She asked whether this critic thought it would hold soup, and the snakes could be heard shushing each other for the answer.
 
   This critic has been called cruel, and has enjoyed it. It would hold soup. Five stars.
 skills:

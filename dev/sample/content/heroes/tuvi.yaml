@@ -17,7 +17,7 @@ skills:
     cooldownSec: 15
     description: Freezes in place for up to 1 second and takes 70% less damage while she holds still.
   - name: Second Tap
-    icon: skills/tuvi/pounce.jpg
+    icon: skills/tuvi/triple-scratches.jpg
     cooldownSec: 28
     description: Leaps up to 7 meters to the tagged enemy for 350 physical damage, plus 45 for each second since First Tap.
 combos:
@@ -33,7 +33,7 @@ builds:
     itemIds: [hunting-knife, pilgrim-sandals, dusk-fang, echo-blade, final-harvest, siege-bow]
     emblem: Stalker
     spell: Quarry
-  - sourceLabel: "Americas #2 Tuvi"
+  - sourceLabel: "North America #2 Tuvi"
     patch: "2.3"
     itemIds: [hunting-knife, swift-treads, dusk-fang, hawk-lens, red-thirst, mist-cloak]
     emblem: Wayfarer

@@ -1,7 +1,7 @@
 lore: |
   She is the greatest general who ever lived, and she was born two hundred and sixty years after the last war. At nine, Ysmarch refought Cinder Ford with spoons and won it for the other side. At twenty she submitted a plan to conquer the known world in a single summer. The Highmarch staff checked it, found no errors, and put her in charge of parades.
 
-  At forty she took the plan to a young king who seemed interested. She was in the throne room on the day the elephant came and began reciting the dead. The king broke down in the Bs. Ysmarch asked her to go on, and stood at attention for all nineteen days.
+  At forty she took the plan to a young king who seemed interested. She was in the throne room on the day the elephant came and began reciting the dead. The king broke down in the Bs. Ysmarch asked her to go on, and stood at attention for all twelve days.
 
   Then she burned the plan. She commands tin soldiers now, and knows every one by name, and afterward she mends them.
 skills:
