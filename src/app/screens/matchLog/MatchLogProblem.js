@@ -1,15 +1,14 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
 import {Button} from '#app/components/controls/Button.js';
 import {EmptyState} from '#app/components/layout/EmptyState.js';
-import {loadRecord} from '#app/store/records/recordThunks.js';
+import {useRecordRetry} from '#app/hooks/useRecordRetry.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
 import {describeRecordProblem} from '#core/records/recordProblems.js';
 
 /** Reports a match log whose `status` is `unreadable` or `newer`. `onOpenSettings` is optional. */
 export function MatchLogProblem({status, onOpenSettings}) {
-    const dispatch = useDispatch();
+    const retryRead = useRecordRetry(matchLogRecord);
     const isUnreadable = status === 'unreadable';
 
     return (
@@ -18,7 +17,7 @@ export function MatchLogProblem({status, onOpenSettings}) {
                 <EmptyState
                     actionLabel={isUnreadable ? 'Retry' : undefined}
                     icon={FileLock}
-                    onAction={() => dispatch(loadRecord(matchLogRecord))}
+                    onAction={retryRead}
                     {...describeRecordProblem(matchLogRecord, status)}
                 />
             </View>
