@@ -8,7 +8,7 @@ import {FIXED_POINT_SCALE} from '../feed/statistics.js';
  */
 
 /** Returns the cached map from a hero id to its row and column index in `matrix`. */
-export const indexMatrixHeroes = memoizeByObject((matrix) => new Map(matrix.heroIds.map((heroId, index) => [heroId, index])));
+const indexMatrixHeroes = memoizeByObject((matrix) => new Map(matrix.heroIds.map((heroId, index) => [heroId, index])));
 
 const getIndexSet = memoizeByObject((indexes) => new Set(indexes));
 
@@ -30,4 +30,38 @@ export function getPairScore(matrix, relation, heroId, otherHeroId) {
     }
 
     return {score: cell / FIXED_POINT_SCALE, isLowSample: getIndexSet(matrix.lowSampleIndexes[relation]).has(row * matrix.heroIds.length + column)};
+}
+
+/** Returns the PairScore of `hero` with each of `otherHeroes`, together with that `otherHero`. */
+export function listPairScores(matrix, relation, hero, otherHeroes) {
+    return otherHeroes.map((otherHero) => ({otherHero, ...getPairScore(matrix, relation, hero.id, otherHero.id)}));
+}
+
+/**
+ * Returns a function from a hero to the sum of its scores with `otherHeroes`, or to null when none of those pairs has data.
+ * The cells are added as integers, so equal sums are exactly equal.
+ */
+export function createScoreSumFunction(matrix, relation, otherHeroes) {
+    const indexByHeroId = indexMatrixHeroes(matrix);
+    const columns = otherHeroes.flatMap((otherHero) => indexByHeroId.get(otherHero.id) ?? []);
+
+    return (hero) => {
+        const cells = matrix[relation][indexByHeroId.get(hero.id)] ?? [];
+        const sum = sumKnownScores(columns.map((column) => cells[column] ?? null));
+
+        return divideScore(sum, FIXED_POINT_SCALE);
+    };
+}
+
+/** Returns the sum of `scores`, in which a null element counts as 0. Returns null when every element is null. */
+export function sumKnownScores(scores) {
+    return scores.reduce((sum, score) => (score === null ? sum : (sum ?? 0) + score), null);
+}
+
+export function divideScore(score, divisor) {
+    return score === null ? null : score / divisor;
+}
+
+export function isMatrixEmpty(matrix) {
+    return matrix.heroIds.length === 0;
 }

@@ -1,0 +1,34 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet} from 'react-native';
+import {Touchable} from '#app/components/controls/Touchable.js';
+import {Icon} from '#app/components/Icon.js';
+import {Card} from '#app/components/layout/Card.js';
+import {Text} from '#app/components/Text.js';
+import {tintColor} from '#app/theme/colors.js';
+import {SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
+import {useTheme} from '#app/theme/ThemeProvider.js';
+import {BestPickPanel} from './BestPickPanel.js';
+
+export function BestPickCard({onOpenAnalysis, ...panelProps}) {
+    const {colors} = useTheme();
+    const analysisButton = (
+        <Touchable aria-label="Analysis" onPress={onOpenAnalysis} style={styles.button}>
+            <Text color="accent" variant="detailEmphasis">
+                Analysis
+            </Text>
+            <Icon color="accent" icon={ChevronRight} size={14} />
+        </Touchable>
+    );
+
+    return (
+        <Card isPadded={false} style={[styles.card, {borderColor: tintColor(colors.accent, 0.55)}]} testID="best-pick-card">
+            <BestPickPanel accessory={analysisButton} {...panelProps} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {paddingBottom: SPACING.xs, paddingHorizontal: SPACING.md},
+    // The negative margin lets the touch target extend beyond the header row.
+    button: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xxs, marginVertical: -SPACING.xs, minHeight: TOUCH_TARGET},
+});

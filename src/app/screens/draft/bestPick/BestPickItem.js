@@ -1,0 +1,32 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from '#app/components/controls/Touchable.js';
+import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
+import {SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
+import {formatSuggestionScore} from '#core/draft/draftLabels.js';
+import {NarrowHeroName} from '../NarrowHeroName.js';
+import {SuggestionScore} from '../SuggestionScore.js';
+
+export const BestPickItem = memo(function BestPickItem({hero, score, onPress}) {
+    const isCompact = useIsCompact();
+
+    return (
+        <Touchable
+            aria-label={`Best pick: ${hero.name}, ${formatSuggestionScore(score)}`}
+            onPress={() => onPress(hero.id)}
+            style={styles.item}
+            testID={`best-pick-hero-${hero.id}`}>
+            <HeroPortrait hero={hero} size={isCompact ? 26 : 34} />
+            <View style={styles.text}>
+                <NarrowHeroName name={hero.name} variant="captionEmphasis" />
+                <SuggestionScore score={score} variant="numberSmall" />
+            </View>
+        </Touchable>
+    );
+});
+
+const styles = StyleSheet.create({
+    item: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.xs + SPACING.xxs, minHeight: TOUCH_TARGET},
+    text: {flex: 1},
+});

@@ -1,0 +1,73 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
+import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
+import {EmptyState} from '#app/components/layout/EmptyState.js';
+import {ListSkeleton} from '#app/components/layout/ListSkeleton.js';
+import {formatRankAndPeriod, getSampleCaption} from '#core/draft/draftLabels.js';
+import {isMatrixEmpty} from '#core/draft/pairScores.js';
+import {listGeneralPicks, listSuggestions, SIDE_BY_RELATION} from '#core/draft/suggestions.js';
+import {formatCount} from '#core/format/numbers.js';
+import {GeneralPickRow} from './GeneralPickRow.js';
+import {ListHeading} from './ListHeading.js';
+import {SuggestionRow} from './SuggestionRow.js';
+
+function formatHeading(relation, heroCount) {
+    return relation === 'counter' ? `Against ${formatCount(heroCount, 'enemy', 'enemies')}` : `With ${formatCount(heroCount, 'ally', 'allies')}`;
+}
+
+/** The content of the selected tab: suggestions, general picks while the relevant side is empty, or the reason why there are no rows. */
+export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero, onClearFilters}) {
+    if (feed.status === 'unavailable') {
+        const message = `Connect to load ${formatRankAndPeriod(draft)}, or choose another rank or date range.`;
+
+        return <ConnectOnce feed={feed} message={message} title="Not downloaded yet" />;
+    }
+
+    if (input === null) {
+        return <ListSkeleton />;
+    }
+
+    const {relation} = draft;
+    const {matrix, stats, teams} = input;
+    const heroCount = teams[SIDE_BY_RELATION[relation]].length;
+    const isGeneral = heroCount === 0;
+
+    if (isGeneral ? stats.length === 0 : isMatrixEmpty(matrix)) {
+        return (
+            <EmptyState
+                actionLabel="Refresh"
+                icon={ChartColumn}
+                isActionBusy={feed.isRequesting}
+                message={`None are published for ${formatRankAndPeriod(draft)}. Try another rank or date range.`}
+                onAction={feed.refreshAll}
+                title={isGeneral ? 'No win rates yet' : 'No matchups yet'}
+            />
+        );
+    }
+
+    const rows = isGeneral ? listGeneralPicks(input) : listSuggestions(input, relation);
+
+    if (rows.length === 0) {
+        return <NoMatchingHeroes myHeroIds={input.myHeroIds} onClear={onClearFilters} />;
+    }
+
+    if (isGeneral) {
+        return (
+            <>
+                <ListHeading caption={`Win rate · ${region}`} label="General picks" />
+                {rows.map((row) => (
+                    <GeneralPickRow key={row.hero.id} onAdd={onAdd} onOpenHero={onOpenHero} row={row} />
+                ))}
+            </>
+        );
+    }
+
+    return (
+        <>
+            <ListHeading caption={getSampleCaption(matrix, rows)} label={formatHeading(relation, heroCount)} />
+            {rows.map((row) => (
+                <SuggestionRow key={row.hero.id} onAdd={onAdd} onOpenHero={onOpenHero} relation={relation} suggestion={row} />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,37 @@
+import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from '#app/components/controls/Touchable.js';
+import {Icon} from '#app/components/Icon.js';
+import {RADIUS, SPACING} from '#app/theme/metrics.js';
+import {useTheme} from '#app/theme/ThemeProvider.js';
+import {calculateSlotSize, HeroSlot} from '../draft/board/HeroSlot.js';
+import {MAX_NAME_HEIGHT} from '../draft/NarrowHeroName.js';
+import {useIsShortWindow} from './useIsShortWindow.js';
+
+/** One tap on a filled slot removes its hero. The height is fixed, so filling a slot never moves the grid. */
+export const PickerSlot = memo(function PickerSlot({hero, side, width, isTarget, onRemove}) {
+    const {colors} = useTheme();
+    const isNameHidden = useIsShortWindow();
+    const size = calculateSlotSize(width);
+    const style = [styles.slot, {height: size + SPACING.xs + (isNameHidden ? 0 : MAX_NAME_HEIGHT), width}];
+    const content = <HeroSlot hero={hero} isHighlighted={isTarget} isNameHidden={isNameHidden} side={side} size={size} />;
+
+    if (hero === undefined) {
+        return <View style={style}>{content}</View>;
+    }
+
+    return (
+        <Touchable aria-label={`Remove ${hero.name}`} onPress={() => onRemove(hero.id)} style={style}>
+            {content}
+            <View style={[styles.removeBadge, {backgroundColor: colors.surfaceRaised, borderColor: colors.background, right: (width - size) / 2 - SPACING.xs}]}>
+                <Icon icon={X} size={12} />
+            </View>
+        </Touchable>
+    );
+});
+
+const styles = StyleSheet.create({
+    slot: {alignItems: 'center'},
+    removeBadge: {borderRadius: RADIUS.full, borderWidth: 2, padding: SPACING.xxs, position: 'absolute', top: -SPACING.xs},
+});
