@@ -8,7 +8,7 @@ export const CONTENT_CLI_PATH = fileURLToPath(new URL('../../server/cli/main.js'
 
 /** Starts Node with `nodeArguments`. `result` resolves with `{exitCode, output}`, where `output` holds both stdout and stderr. */
 export function startNodeProcess(nodeArguments, environment = {}) {
-    const child = spawn(process.execPath, nodeArguments, {env: {...process.env, ...environment}, stdio: ['ignore', 'pipe', 'pipe']});
+    const child = spawn(process.execPath, nodeArguments, {env: {...process.env, ...environment}, stdio: ['ignore', 'pipe', 'pipe', 'ipc']});
     let output = '';
 
     for (const stream of [child.stdout, child.stderr]) {
@@ -18,6 +18,7 @@ export function startNodeProcess(nodeArguments, environment = {}) {
     const result = once(child, 'close').then(([exitCode]) => ({exitCode, output}));
 
     return {
+        childProcess: child,
         result,
         getOutput: () => output,
         hasExited: () => child.exitCode !== null,
