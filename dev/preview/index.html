@@ -4,7 +4,7 @@
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
         <title>Lanecall</title>
-        <link rel="icon" type="image/svg+xml" href="./favicon.svg" />
+        <link rel="icon" type="image/svg+xml" href="data:," />
         <link rel="stylesheet" href="./base.css" />
     </head>
     <body>
