@@ -27,7 +27,7 @@ async function readRoster(source, files, heroRows, references) {
  */
 export async function readContent(source, onProgress) {
     const files = await listContentFiles(source);
-    const heroTable = await readHeroTable(source, files.heroes);
+    const heroTable = source.errors.length === 0 ? await readHeroTable(source, files.heroes) : null;
 
     // Every other file refers to heroes, so its errors would mostly repeat this one.
     if (heroTable === null) {

@@ -32,7 +32,13 @@ export function selectCurrentRecords(source, content) {
         return record[dateKey] !== null && record[dateKey] > currentDate ? `${dateKey} of ${record.id} is in the future (${record[dateKey]})` : null;
     }
 
-    const heroes = selectRecords(content.heroEntries, (hero) => describeFutureDate(hero, 'releaseDate', source.today));
+    function describeFutureHero(hero) {
+        const reason = describeFutureDate(hero, 'releaseDate', source.today);
+
+        return reason === null ? null : `${reason}; its skills, combos, builds and statistics are left out with it`;
+    }
+
+    const heroes = selectRecords(content.heroEntries, describeFutureHero);
     const heroIds = new Set(heroes.map((hero) => hero.id));
 
     function describeUnreleasedHero({id, heroId}) {

@@ -62,7 +62,7 @@ function convertMapping(reader, node, {fields}, location) {
         const keyLocation = {line: reader.getLine(pair.key), field: getFieldPath(key ?? typedKey)};
 
         if (key === undefined) {
-            reader.rejectValue(keyLocation, `is not one of the keys ${keys.join(', ')}. ${suggestName(typedKey, keys)}`);
+            reader.rejectValue(keyLocation, `is not one of the keys ${keys.join(', ')}. ${suggestName(typedKey, keys) || 'Remove it'}`);
         } else if (pairByKey.has(key)) {
             reader.rejectValue(keyLocation, `is a duplicate of the key on line ${reader.getLine(pairByKey.get(key).key)}`);
         } else {

@@ -2,6 +2,7 @@ import {unescape as decodeUrl} from 'node:querystring';
 import MarkdownIt from 'markdown-it';
 import {isHttpsUrl} from '../../../src/core/feed/richText.js';
 import {quoteText} from '../values/invalidValue.js';
+import {hasControlCharacter} from '../values/text.js';
 import {sanitizeRichText} from './sanitizeRichText.js';
 
 const markdown = new MarkdownIt({html: false, linkify: false, typographer: false});
@@ -31,8 +32,32 @@ function checkToken(source, {token, location}, checkText) {
         source.addError(location, `has a link that does not start with https://, ${quoteText(token.attrGet('href'))}`);
     } else if (token.type === 'text' && token.content.includes('<!--')) {
         source.addError(location, 'has an HTML comment, which players would see as text. Remove it');
+    } else if (hasControlCharacter(token.content)) {
+        source.addError(location, `has a control character in ${quoteText(token.content)}`);
     } else {
         checkText(token.attrGet('href') ?? token.content, location);
+    }
+}
+
+function countTableCells(rowText) {
+    return rowText
+        .replace(/^[\s>]*\|?/, '')
+        .trimEnd()
+        .replace(/\|$/, '')
+        .split(/(?<!\\)\|/).length;
+}
+
+/** Markdown drops the cells of a table row that the header has no column for. */
+function checkTableRows(source, blockTokens, {file, firstLine, text}) {
+    const lines = text.split('\n');
+    let columnCount = 0;
+
+    for (const {type, map} of blockTokens) {
+        if (type === 'table_open') {
+            columnCount = countTableCells(lines[map[0]]);
+        } else if (type === 'tr_open' && countTableCells(lines[map[0]]) > columnCount) {
+            source.addError({file, line: firstLine + map[0], field: 'body'}, 'has a table row with more cells than its header. Write a | inside a cell as \\|');
+        }
     }
 }
 
@@ -51,10 +76,12 @@ async function resolveImage({token, location}, mediaLibrary) {
  * @param {(text: string, location: object) => void} [checkText] Receives each run of text and each link target.
  */
 export async function renderMarkdown(source, body, mediaLibrary, checkText = () => {}) {
-    const blockTokens = markdown.parse(body.text, {});
+    // Pasted non-breaking spaces would disable Markdown syntax and line wrapping. An intended one is written as &nbsp;.
+    const blockTokens = markdown.parse(body.text.replaceAll('\u00a0', ' '), {});
     const entries = listContentTokens(blockTokens, body);
 
     entries.forEach((entry) => checkToken(source, entry, checkText));
+    checkTableRows(source, blockTokens, body);
     await Promise.all(entries.filter(({token}) => token.type === 'image').map((entry) => resolveImage(entry, mediaLibrary)));
 
     return sanitizeRichText(markdown.renderer.render(blockTokens, markdown.options, {}));

@@ -4,7 +4,7 @@ import {quoteText} from '../values/invalidValue.js';
 export const QUOTE_ADVICE = 'Put the value in quotes';
 
 /** The escapes that programs write. Any other backslash in double quotes is more likely a typed character, as in "x\_x". */
-const INTENDED_ESCAPE_PATTERN = /\\["\\/nuU \n]|\\x[\dA-F]{2}/g;
+const INTENDED_ESCAPE_PATTERN = /\\["\\nuU \n]|\\x[\dA-F]{2}/g;
 
 /** Returns how YAML syntax would alter the typed text of `node`, or null when it would not. `yamlText` is the text of the document. */
 export function findAlteration(node, yamlText) {
@@ -25,10 +25,12 @@ export function findAlteration(node, yamlText) {
     }
 
     const [startOffset, endOffset] = node.range;
-    const inlineComment = node.type === Scalar.PLAIN ? /^[ \t]*(#.*)/.exec(yamlText.slice(endOffset))?.[1] : undefined;
 
-    if (inlineComment !== undefined) {
-        return `would lose ${quoteText(inlineComment)}, which YAML reads as a comment. ${QUOTE_ADVICE}, or move the comment to its own line`;
+    // `comment` is the rest of the value's line from " #" on, or a continuation line that starts with "#".
+    if (node.type === Scalar.PLAIN && node.comment !== undefined) {
+        const comment = quoteText(`#${node.comment}`.trim());
+
+        return `would lose ${comment}, which YAML reads as a comment. ${QUOTE_ADVICE}, or move the comment to an unindented line`;
     }
 
     if (node.type === Scalar.QUOTE_DOUBLE && yamlText.slice(startOffset, endOffset).replace(INTENDED_ESCAPE_PATTERN, '').includes('\\')) {

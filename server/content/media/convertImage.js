@@ -51,6 +51,10 @@ async function decodeImage(bytes, maxSize) {
     }
 }
 
+function createStreamOpener(bytes) {
+    return (range) => Readable.from([range ? bytes.subarray(range.start, range.end + 1) : bytes], {objectMode: false});
+}
+
 /**
  * Re-encodes the image at `filePath` without its metadata: as PNG when it has transparent pixels, otherwise as JPEG.
  *
@@ -76,8 +80,4 @@ export async function convertImage(filePath, use) {
     };
 
     return {fileName: `${await calculateContentHash([bytes])}.${isPng ? 'png' : 'jpg'}`, width, height, mediaFile};
-}
-
-function createStreamOpener(bytes) {
-    return (range) => Readable.from([range ? bytes.subarray(range.start, range.end + 1) : bytes], {objectMode: false});
 }

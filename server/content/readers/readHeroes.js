@@ -1,22 +1,21 @@
 import {ABILITY_KEYS, LANES, ROLES} from '../../../src/core/feed/enums.js';
-import {MAX_HERO_COUNT} from '../limits.js';
+import {MAX_HERO_COUNT, MAX_HERO_TABLE_BYTES} from '../limits.js';
 import {readTables} from '../tables/readTable.js';
 import {parseDate} from '../values/dates.js';
-import {quoteText} from '../values/invalidValue.js';
 import {createEnumParser, createReferenceParser} from '../values/names.js';
 import {createIntegerParser, parseDecimal} from '../values/numbers.js';
 import {createListParser, parseId, parseSingleLine} from '../values/text.js';
-import {ID_KEY, sortUniqueRows} from '../uniqueRows.js';
+import {createTextKey, ID_KEY, sortUniqueRows} from '../uniqueRows.js';
 
 const ATTRIBUTE_PREFIX = 'attributes.';
 const ATTRIBUTE_HEADER_PATTERN = /^attributes?[\s.:_-]+(?<label>\S.*)$/is;
 const ENUM_SEPARATOR_PATTERN = /[|,;/\n]/;
-const NAME_KEY = {field: 'name', getKey: ({name}) => name?.toLowerCase(), describeKey: ({name}) => quoteText(name)};
 
 const parseRole = createEnumParser(ROLES);
 const parseLane = createEnumParser(LANES, (lane) => [`${lane} lane`]);
 
 const HERO_SCHEMA = {
+    maxByteLength: MAX_HERO_TABLE_BYTES,
     fields: {
         id: {parse: parseId, aliases: ['heroId']},
         name: {parse: parseSingleLine, aliases: ['heroName', 'hero']},
@@ -55,7 +54,7 @@ export async function readHeroTable(source, files) {
     }
 
     sortUniqueRows(source, rows, ID_KEY);
-    sortUniqueRows(source, rows, NAME_KEY);
+    sortUniqueRows(source, rows, createTextKey('name'));
 
     const records = rows.map((row) => row.values);
 

@@ -1,6 +1,6 @@
 import {PERIOD_DAYS, RELATIONS} from '../../../src/core/feed/enums.js';
 import {convertToFixedPoint, FIXED_POINT_SCALE} from '../../../src/core/feed/statistics.js';
-import {groupElements} from '../collections.js';
+import {compareStrings, groupElements} from '../collections.js';
 import {readTables} from '../tables/readTable.js';
 import {InvalidValue, rejectText} from '../values/invalidValue.js';
 import {createEnumParser} from '../values/names.js';
@@ -10,8 +10,9 @@ import {sortUniqueRows} from '../uniqueRows.js';
 
 const MATCHUP_KEY = {
     field: 'otherHeroId',
-    getKey: ({relation, heroId, otherHeroId}) => `${relation} ${heroId} ${otherHeroId}`,
-    describeKey: ({heroId, otherHeroId, relation, rank, periodDays}) => `the ${relation} pair ${heroId}, ${otherHeroId} in ${rank} over ${periodDays} days`,
+    compareValues: (first, second) =>
+        compareStrings(first.heroId, second.heroId) || compareStrings(first.otherHeroId, second.otherHeroId) || compareStrings(first.relation, second.relation),
+    describeValues: ({heroId, otherHeroId, relation, rank, periodDays}) => `the ${relation} pair ${heroId}, ${otherHeroId} in ${rank} over ${periodDays} days`,
 };
 
 const parseSignedFraction = createFractionParser(-1, UNIT_ADVICE);
@@ -29,7 +30,7 @@ function parsePeriodDays(text, format) {
     return PERIOD_DAYS.includes(periodDays) ? periodDays : rejectText(text, `must be one of ${PERIOD_DAYS.join(', ')}`);
 }
 
-/** Returns a list of MatchupStat records for each rank and period, sorted by relation and pair. */
+/** Returns a list of MatchupStat records for each rank and period, sorted by pair and relation. */
 export async function readMatchups(source, files, {parseHeroId}) {
     const fields = {
         heroId: {parse: parseHeroId, aliases: HERO_COLUMN_ALIASES},

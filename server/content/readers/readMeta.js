@@ -9,8 +9,8 @@ import {sortUniqueRows} from '../uniqueRows.js';
 
 const META_KEY = {
     field: 'heroId',
-    getKey: ({dataDate, heroId}) => `${dataDate} ${heroId}`,
-    describeKey: ({heroId, rank, region, dataDate}) => `${heroId} in ${rank}, ${region} on ${dataDate}`,
+    compareValues: (first, second) => compareStrings(first.dataDate, second.dataDate) || compareStrings(first.heroId, second.heroId),
+    describeValues: ({heroId, rank, region, dataDate}) => `${heroId} in ${rank}, ${region} on ${dataDate}`,
 };
 
 export function createMetaFields({parseHeroId, today, assumePercent = false, unitAdvice = UNIT_ADVICE}) {

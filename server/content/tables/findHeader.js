@@ -5,15 +5,16 @@ import {findColumnIndexes} from './mapColumns.js';
 const DELIMITERS = [',', ';', '\t'];
 const MAX_SEARCHED_LENGTH = 64 * 1024;
 
-/** A cell such as 51,2 or 0,125, whose comma cannot be a thousands separator. */
+// Cells such as 51,2 and 0.125, whose separator cannot be a thousands separator.
 const DECIMAL_COMMA_PATTERN = /[";\t] ?[+-]?(?:0,\d+|[\d.]+,(?:\d{1,2}|\d{4,}))\s?%?(?:[";\t]|$)/m;
+const DECIMAL_POINT_PATTERN = /[";\t] ?[+-]?(?:0\.\d+|[\d,]+\.(?:\d{1,2}|\d{4,}))\s?%?(?:[";\t]|$)/m;
 
 function detectDecimalMark(text, delimiter) {
     if (DECIMAL_COMMA_PATTERN.test(text)) {
         return ',';
     }
 
-    return delimiter === ';' ? null : '.';
+    return delimiter === ',' || DECIMAL_POINT_PATTERN.test(text) ? '.' : null;
 }
 
 /**

@@ -4,8 +4,9 @@ import {groupElements} from '../collections.js';
 import {InvalidValue, quoteText, rejectText} from './invalidValue.js';
 
 const MAX_COMPARED_LENGTH = 200;
+const MAX_SUGGESTED_DISTANCE_RATIO = 0.5;
 
-/** Returns the element of `names` with the lowest edit distance to `text`, or undefined when `names` is empty. */
+/** Returns `{name, editDistance}` for the element of `names` that is nearest to `text`, or undefined when `names` is empty. */
 export function findNearestName(text, names) {
     const normalizedText = normalizeName(text.slice(0, MAX_COMPARED_LENGTH));
     const candidates = names.map((name) => ({name, editDistance: distance(normalizedText, normalizeName(name))}));
@@ -13,9 +14,12 @@ export function findNearestName(text, names) {
     return candidates.sort((first, second) => first.editDistance - second.editDistance)[0];
 }
 
-/** Returns a question that offers the nearest of `names`, or an empty string when `names` is empty. */
+/** Returns a question that offers the nearest of `names`, or an empty string when none shares about half of its letters with `text`. */
 export function suggestName(text, names) {
-    return names.length === 0 ? '' : `Did you mean ${quoteText(findNearestName(text, names).name)}?`;
+    const nearest = findNearestName(text, names);
+    const isSimilar = nearest !== undefined && nearest.editDistance <= Math.max(text.length, nearest.name.length) * MAX_SUGGESTED_DISTANCE_RATIO;
+
+    return isSimilar ? `Did you mean ${quoteText(nearest.name)}?` : '';
 }
 
 /** Returns a ValueParser for one of `values`, in any case and spacing. `listAliases` returns the other spellings of a value. */

@@ -1,6 +1,7 @@
 import {InvalidValue} from './invalidValue.js';
 
-const NULL_PATTERN = /^(?:|[-–—~]|--|#?n\/a|na|nan|none|null)$/i;
+/** Case-sensitive, so that names such as Nan and Na stay names. */
+const NULL_PATTERN = /^(?:|[-–—~]|--|#?N\/A|n\/a|NA|NaN|[Nn]one|null|NULL)$/;
 
 /**
  * @typedef {object} Field

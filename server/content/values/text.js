@@ -18,8 +18,13 @@ export function parseSingleLine(text) {
     return /\p{Cc}/u.test(text) ? rejectText(text, 'must be one line without tabs or control characters') : text;
 }
 
+/** Line feeds and tabs do not count. */
+export function hasControlCharacter(text) {
+    return /[^\P{Cc}\n\t]/u.test(text);
+}
+
 export function parseMultiline(text) {
-    return /[^\P{Cc}\n\t]/u.test(text) ? rejectText(text, 'must not contain control characters') : text;
+    return hasControlCharacter(text) ? rejectText(text, 'must not contain control characters') : text;
 }
 
 /** Returns `text` with one line per paragraph and a blank line between paragraphs. */
