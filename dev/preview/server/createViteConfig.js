@@ -42,7 +42,8 @@ export function createViteConfig({feedUrl, contentDirectory, isDevelopment}) {
             'import.meta.env.HAS_FAULT_MODES': contentDirectory !== undefined,
         },
         resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions: EXTENSIONS},
-        optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: {'.js': 'jsx'}}},
+        // The dependency scan misses the import that jsxPlugin adds, and a late discovery reloads the page.
+        optimizeDeps: {include: ['react/jsx-runtime'], rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: {'.js': 'jsx'}}},
         build: {chunkSizeWarningLimit: Infinity, reportCompressedSize: false, rolldownOptions: {onLog: filterBuildLog}},
     };
 }

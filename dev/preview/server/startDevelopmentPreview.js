@@ -14,7 +14,7 @@ export async function startDevelopmentPreview({feedUrl, contentDirectory, host, 
         ...createViteConfig({feedUrl, contentDirectory, isDevelopment: true}),
         // Two servers that share a dependency cache invalidate each other's modules.
         cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules', '.vite', String(port)),
-        server: {host, port, strictPort: true},
+        server: {host, port, strictPort: true, warmup: {clientFiles: ['./main.js', './PreviewApp.js']}},
     });
 
     await server.listen();

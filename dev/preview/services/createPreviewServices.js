@@ -6,6 +6,7 @@ import {getSettings, subscribeToSettings} from '../previewSettings.js';
 import {browserConnectivity} from './browserConnectivity.js';
 import {BrowserDatePicker} from './BrowserDatePicker.js';
 import {browserDocumentPicker} from './browserDocumentPicker.js';
+import {browserIdGenerator} from './browserIdGenerator.js';
 import {createBrowserMediaCache} from './browserMediaCache.js';
 import {createBrowserStorage} from './browserStorage.js';
 import {BrowserWebView} from './BrowserWebView.js';
@@ -25,7 +26,7 @@ export function createPreviewServices({feedUrl}) {
         documentPicker: browserDocumentPicker,
         clock: offsetClock,
         randomSource: systemRandomSource,
-        idGenerator: {generateId: () => crypto.randomUUID()},
+        idGenerator: browserIdGenerator,
         WebView: BrowserWebView,
         DatePicker: BrowserDatePicker,
         AdBanner: createFakeAdBanner({getResult: () => getSettings().adResult, subscribe: subscribeToSettings}),
