@@ -91,6 +91,10 @@ describe('heroes/<id>.yaml', () => {
         expect(combos).toEqual([{id: 'orsk-combo-1', heroId: 'orsk', title: 'Open', steps: ['Slam', 'Wait']}]);
     });
 
+    test('a section whose entries are commented out is empty', async () => {
+        expect((await buildRoster(['skills:', '  # - name: Slam', 'combos:'])).skills).toEqual([]);
+    });
+
     test.each(['|', '>', ''])('lore in the style "%s" has one line per paragraph', async (indicator) => {
         const {heroes} = await buildRoster([`lore: ${indicator}`, '  He kept', '  the gate.', '', '  He left.']);
 
@@ -122,6 +126,7 @@ describe('heroes/<id>.yaml', () => {
         ['lore: Kai #2231', '1: lore would lose "#2231"'],
         ['lore: #1 in the north', '1: lore would lose "#1 in the north"'],
         ['lore: He was\n  #1 in the north\nskills:', '1: lore would lose "#1 in the north"'],
+        ['lore: #1 in\n  the north', '1: lore would lose "#1 in"'],
         ['lore: &co was here', '1: lore starts with "&"'],
         ['lore: *star', '1: lore starts with "*"'],
         ['lore: !bang he said', '1: lore starts with "!"'],

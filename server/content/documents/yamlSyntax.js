@@ -6,6 +6,20 @@ export const QUOTE_ADVICE = 'Put the value in quotes';
 /** The escapes that programs write. Any other backslash in double quotes is more likely a typed character, as in "x\_x". */
 const INTENDED_ESCAPE_PATTERN = /\\["\\nuU \n]|\\x[\dA-F]{2}/g;
 
+/** Returns a comment that may have been typed as the start or the end of the unquoted scalar `node`, without its "#". */
+function findAdjacentComment(node, yamlText) {
+    const [startOffset, endOffset] = node.range;
+
+    // Comment lines below an empty value are entries that were commented out.
+    if (node.value === '') {
+        return /^[ \t]*#(.*)/.exec(yamlText.slice(endOffset))?.[1];
+    }
+
+    const linePrefix = yamlText.slice(yamlText.lastIndexOf('\n', startOffset) + 1, startOffset);
+
+    return linePrefix.trim() === '' ? (node.commentBefore ?? node.comment) : node.comment;
+}
+
 /** Returns how YAML syntax would alter the typed text of `node`, or null when it would not. `yamlText` is the text of the document. */
 export function findAlteration(node, yamlText) {
     if (isAlias(node)) {
@@ -25,12 +39,10 @@ export function findAlteration(node, yamlText) {
     }
 
     const [startOffset, endOffset] = node.range;
+    const comment = node.type === Scalar.PLAIN ? findAdjacentComment(node, yamlText) : undefined;
 
-    // `comment` is the rest of the value's line from " #" on, or a continuation line that starts with "#".
-    if (node.type === Scalar.PLAIN && node.comment !== undefined) {
-        const comment = quoteText(`#${node.comment}`.trim());
-
-        return `would lose ${comment}, which YAML reads as a comment. ${QUOTE_ADVICE}, or move the comment to an unindented line`;
+    if (comment !== undefined) {
+        return `would lose ${quoteText(`#${comment}`.trim())}, which YAML reads as a comment. ${QUOTE_ADVICE}, or move the comment above the key`;
     }
 
     if (node.type === Scalar.QUOTE_DOUBLE && yamlText.slice(startOffset, endOffset).replace(INTENDED_ESCAPE_PATTERN, '').includes('\\')) {

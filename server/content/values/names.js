@@ -17,7 +17,9 @@ export function findNearestName(text, names) {
 /** Returns a question that offers the nearest of `names`, or an empty string when none shares about half of its letters with `text`. */
 export function suggestName(text, names) {
     const nearest = findNearestName(text, names);
-    const isSimilar = nearest !== undefined && nearest.editDistance <= Math.max(text.length, nearest.name.length) * MAX_SUGGESTED_DISTANCE_RATIO;
+    const isSimilar =
+        nearest !== undefined &&
+        nearest.editDistance <= Math.max(normalizeName(text).length, normalizeName(nearest.name).length) * MAX_SUGGESTED_DISTANCE_RATIO;
 
     return isSimilar ? `Did you mean ${quoteText(nearest.name)}?` : '';
 }
