@@ -9,6 +9,11 @@ const UNDEFINED_TABLE_CODE = '42P01';
 const DATABASE_URL_PATTERN = /^postgres(ql)?:\/\/[^/?#]*([/?][^@#]*)?$/;
 const DATABASE_URL_FORMAT = 'postgres://USER:PASSWORD@HOST:PORT/DATABASE';
 
+function isValidDatabaseUrl(databaseUrl) {
+    // The URL of a Unix socket can have a user and no host, which the driver accepts and the URL standard does not.
+    return DATABASE_URL_PATTERN.test(databaseUrl) && URL.canParse(databaseUrl.replace('@/', '@localhost/'));
+}
+
 /** Returns DATABASE_URL from `environment`. An error never includes the value, which can hold a password. */
 export function readDatabaseUrl(environment) {
     const databaseUrl = environment.DATABASE_URL?.trim();
@@ -17,7 +22,7 @@ export function readDatabaseUrl(environment) {
         throw new Error(`DATABASE_URL is not set. Set it to ${DATABASE_URL_FORMAT}`);
     }
 
-    if (!DATABASE_URL_PATTERN.test(databaseUrl)) {
+    if (!isValidDatabaseUrl(databaseUrl)) {
         throw new Error(`DATABASE_URL must have the form ${DATABASE_URL_FORMAT}, with any @, /, ? or # in a value percent-encoded`);
     }
 

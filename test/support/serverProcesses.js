@@ -21,7 +21,7 @@ export function startNodeProcess(nodeArguments, environment = {}) {
         childProcess: child,
         result,
         getOutput: () => output,
-        hasExited: () => child.exitCode !== null,
+        hasExited: () => child.stdout.closed && child.stderr.closed,
         stop(signal = 'SIGTERM') {
             child.kill(signal);
 

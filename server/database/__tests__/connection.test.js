@@ -6,6 +6,7 @@ const password = randomUUID();
 test.each([
     `postgres://editor:${password}@database.example:5432/feed`,
     `postgresql://editor:${password}%23%2F@database.example/feed?sslmode=verify-full`,
+    'postgres://editor@/feed?host=/var/run/postgresql',
     'postgres:///feed?host=/var/run/postgresql',
 ])('accepts a valid DATABASE_URL (%#)', (databaseUrl) => {
     expect(readDatabaseUrl({DATABASE_URL: databaseUrl})).toBe(databaseUrl);
@@ -13,6 +14,7 @@ test.each([
 
 test.each([
     ['no scheme', `editor:${password}@database.example/feed`],
+    ['an invalid port', `postgres://editor:${password}@database.example:54x/feed`],
     ['keyword syntax', `host=database.example password=${password}`],
     ['a slash in the password', `postgres://editor:12/${password}@database.example/feed`],
     ['a question mark in the password', `postgres://editor:12?${password}@database.example/feed`],

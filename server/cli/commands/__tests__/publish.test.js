@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createContentDirectory, HERO_HEADER, removeContentDirectories} from '../../../../test/support/contentDirectory.js';
 import {startDatabaseProxy} from '../../../../test/support/databaseProxy.js';
-import {runContentCommand, startContentCommand} from '../../../../test/support/serverProcesses.js';
+import {CONTENT_CLI_PATH, runContentCommand, startContentCommand, startNodeProcess} from '../../../../test/support/serverProcesses.js';
 import {createTestDatabase} from '../../../../test/support/testDatabase.js';
 import {waitUntil} from '../../../../test/support/waitUntil.js';
 import {loadActiveRelease} from '../../../database/activeRelease.js';
@@ -33,6 +33,14 @@ test('publishes nothing from invalid content', async () => {
     const result = await runPublish({'heroes.csv': [HERO_HEADER, 'orsk,Orsk,Tank,Roam,900,30,60,20']});
 
     expect(result).toEqual({exitCode: 1, output: expect.stringContaining('heroes.csv:2: durability')});
+    expect(await listReleases(database.client)).toEqual([]);
+});
+
+test('publishes nothing when npm has consumed --dry-run', async () => {
+    const environment = {DATABASE_URL: database.url, npm_config_dry_run: 'true'};
+    const {result} = startNodeProcess([CONTENT_CLI_PATH, 'publish', await createContentDirectory()], environment);
+
+    expect(await result).toEqual({exitCode: 1, output: expect.stringContaining('npm consumed --dry-run')});
     expect(await listReleases(database.client)).toEqual([]);
 });
 
