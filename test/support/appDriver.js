@@ -1,5 +1,5 @@
 // Drives the whole app, through the real navigator and store, as a player and the operating system do.
-import {act, cleanup, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, cleanupAsync, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {App} from '#app/App.js';
 import {PREFETCH_DELAY_MS} from '#app/hooks/useFeedSynchronization.js';
@@ -13,7 +13,7 @@ export async function advanceTime(durationMs) {
 
 /** Starts the app on `device`, after ending any running instance, and returns the device. */
 export async function launchApp(device = createTestDevice()) {
-    cleanup();
+    await cleanupAsync();
     render(<App services={device.services} />);
     await advanceTime(0);
     await advanceTime(0);

@@ -8,7 +8,7 @@ import {SearchField} from '../controls/SearchField.js';
 export const EMPTY_HERO_FILTER = {query: '', role: null, lane: null};
 
 /** The search field and the role and lane chips. `accessory` appears beside the search field. */
-export const HeroFilterBar = memo(function HeroFilterBar({filter, onChange, accessory}) {
+export const HeroFilterBar = memo(function HeroFilterBar({filter, onChange, accessory, areChipsHidden = false}) {
     return (
         <View style={styles.bar}>
             <View style={styles.searchRow}>
@@ -21,8 +21,8 @@ export const HeroFilterBar = memo(function HeroFilterBar({filter, onChange, acce
                 />
                 {accessory}
             </View>
-            <ChipGroup label="Role" onChange={(role) => onChange({...filter, role})} options={ROLE_FILTER_OPTIONS} value={filter.role} />
-            <ChipGroup label="Lane" onChange={(lane) => onChange({...filter, lane})} options={LANE_FILTER_OPTIONS} value={filter.lane} />
+            {!areChipsHidden && <ChipGroup label="Role" onChange={(role) => onChange({...filter, role})} options={ROLE_FILTER_OPTIONS} value={filter.role} />}
+            {!areChipsHidden && <ChipGroup label="Lane" onChange={(lane) => onChange({...filter, lane})} options={LANE_FILTER_OPTIONS} value={filter.lane} />}
         </View>
     );
 });

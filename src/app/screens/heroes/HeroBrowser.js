@@ -1,12 +1,11 @@
-import Users from 'lucide-react-native/icons/users';
 import {useCallback, useMemo, useState} from 'react';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
+import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
 import {EMPTY_HERO_FILTER, HeroFilterBar} from '#app/components/heroes/HeroFilterBar.js';
 import {HeroGrid} from '#app/components/heroes/HeroGrid.js';
 import {HeroTile} from '#app/components/heroes/HeroTile.js';
 import {MyHeroesChip} from '#app/components/heroes/MyHeroesChip.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
-import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {useMyHeroes} from '#app/hooks/useMyHeroes.js';
 import {useScrollReset} from '#app/hooks/useScrollReset.js';
 import {filterHeroes} from '#core/heroes/filterHeroes.js';
@@ -29,15 +28,7 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
     }
 
     if (heroes.length === 0) {
-        return (
-            <EmptyState
-                actionLabel="Refresh"
-                icon={Users}
-                message="The roster hasn’t been published. Check back soon."
-                onAction={onRefresh}
-                title="No heroes yet"
-            />
-        );
+        return <EmptyRoster onRefresh={onRefresh} />;
     }
 
     return (

@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
+import {draftRecord} from '#core/draft/draftRecord.js';
 import {isStale} from '#core/feed/cacheAge.js';
 import {getEmptyBody} from '#core/feed/emptyBodies.js';
 import {FAN_ART_KEY, GUIDES_KEY, HEROES_KEY, listVariantKeys, NEWS_KEY, REGIONS_KEY, STATIC_KEYS} from '#core/feed/feedKeys.js';
 import {listEditorialImagePaths, listRosterImagePaths} from '#core/feed/mediaPaths.js';
 import {metaFiltersRecord} from '#core/meta/metaFiltersRecord.js';
 import {selectRecordValue} from '../records/recordsSlice.js';
+import {loadRecord} from '../records/recordThunks.js';
 import {listUncachedKeys, readCacheMeta} from './feedCache.js';
 import {loadFeed} from './feedThunks.js';
 
@@ -67,8 +69,10 @@ function runPrefetch({includesEverything, onProgress}) {
             await mediaCache.prune(allPaths);
         }
 
-        const {rank} = selectRecordValue(getState(), metaFiltersRecord);
-        const pendingKeys = await listPendingKeys(services, listVariantKeys(bodies[REGIONS_KEY], [rank]), includesEverything);
+        await dispatch(loadRecord(draftRecord));
+
+        const selectedRanks = [metaFiltersRecord, draftRecord].map((definition) => selectRecordValue(getState(), definition).rank);
+        const pendingKeys = await listPendingKeys(services, listVariantKeys(bodies[REGIONS_KEY], selectedRanks), includesEverything);
         const pendingPaths = (includesEverything ? allPaths : rosterPaths).filter((path) => mediaCache.getLocalUri(path) === null);
         let completedCount = 0;
 

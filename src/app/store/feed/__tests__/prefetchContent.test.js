@@ -1,0 +1,107 @@
+import {FAN_ART_KEY, getMetaKey, listVariantKeys, STATIC_KEYS} from '#core/feed/feedKeys.js';
+import {metaFiltersRecord} from '#core/meta/metaFiltersRecord.js';
+import {createFanArt, createImagePath} from '#test/support/factories.js';
+import {FIXTURE_HEROES} from '#test/support/feedFixture.js';
+import {createTestDevice} from '#test/support/testDevice.js';
+import {createStore} from '../../createStore.js';
+import {saveRecord} from '../../records/recordThunks.js';
+import {listUncachedKeys} from '../feedCache.js';
+import {prefetchContent} from '../prefetchContent.js';
+
+const ALL_KEYS = [...STATIC_KEYS, ...listVariantKeys(['Global', 'Europe'])];
+const PORTRAIT_PATHS = FIXTURE_HEROES.map((hero) => hero.portraitUrl);
+const SEVEN_HOURS_MS = 7 * 60 * 60 * 1000;
+
+let feedServer;
+let services;
+let store;
+
+function runPrefetch(options) {
+    return store.dispatch(prefetchContent({includesEverything: false, ...options}));
+}
+
+beforeEach(() => {
+    ({feedServer, services} = createTestDevice());
+    store = createStore(services);
+});
+
+test('stores the JSON of every rank, region and period', async () => {
+    await runPrefetch();
+
+    expect(await listUncachedKeys(services.cacheStorage, ALL_KEYS)).toEqual([]);
+});
+
+test('holds nothing in the store', async () => {
+    await runPrefetch();
+
+    expect(store.getState().feed.entries).toEqual({});
+});
+
+test('requests the selected rank first', async () => {
+    await store.dispatch(saveRecord(metaFiltersRecord, (filters) => ({...filters, rank: 'Legend'})));
+
+    await runPrefetch();
+
+    expect(feedServer.requests[STATIC_KEYS.length].feedKey).toContain('rank=Legend');
+});
+
+test.each([
+    [false, PORTRAIT_PATHS],
+    [true, [...PORTRAIT_PATHS, createFanArt().imageUrl]],
+])('downloads editorial images only with includesEverything (%p)', async (includesEverything, expectedPaths) => {
+    await runPrefetch({includesEverything});
+
+    expect([...services.mediaCache.cachedPaths]).toEqual(expectedPaths);
+});
+
+test.each([
+    [false, 1],
+    [true, 2],
+])('revalidates a stale unused variant only with includesEverything (%p)', async (includesEverything, expectedRequestCount) => {
+    await runPrefetch();
+    jest.setSystemTime(Date.now() + SEVEN_HOURS_MS);
+
+    await runPrefetch({includesEverything});
+
+    expect(feedServer.listRequests(getMetaKey('Epic', 'Europe'))).toHaveLength(expectedRequestCount);
+});
+
+test('deletes an image that the feed no longer references', async () => {
+    services.mediaCache.cachedPaths.add(createImagePath(9999));
+
+    await runPrefetch();
+
+    expect(services.mediaCache.getLocalUri(createImagePath(9999))).toBeNull();
+});
+
+test('deletes no image while a body that references images is unavailable', async () => {
+    await runPrefetch({includesEverything: true});
+    await services.cacheStorage.remove(`body:${FAN_ART_KEY}`);
+    feedServer.faultMode = 'serverError';
+
+    await runPrefetch();
+
+    expect(services.mediaCache.cachedPaths).toContain(createFanArt().imageUrl);
+});
+
+test('stops early while the feed is down', async () => {
+    feedServer.faultMode = 'serverError';
+
+    expect(await runPrefetch()).toBe(false);
+    expect(feedServer.requests.length).toBeLessThan(16);
+});
+
+test('reports a full disk as incomplete', async () => {
+    services.cacheStorage.isDiskFull = true;
+
+    expect(await runPrefetch()).toBe(false);
+});
+
+test('reports progress up to the total', async () => {
+    const onProgress = jest.fn();
+    const totalCount = ALL_KEYS.length - STATIC_KEYS.length + PORTRAIT_PATHS.length;
+
+    await runPrefetch({onProgress});
+
+    expect(onProgress).toHaveBeenLastCalledWith({completedCount: totalCount, totalCount});
+});
