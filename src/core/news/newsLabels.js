@@ -25,3 +25,8 @@ export function describePost(post) {
         .filter(Boolean)
         .join(', ');
 }
+
+/** Returns the text alternative of a piece of fan art. `hero` is undefined when the piece has no related hero. */
+export function describeFanArt(piece, hero) {
+    return hero ? `Fan art of ${hero.name} by ${piece.artistHandle}` : `Fan art by ${piece.artistHandle}`;
+}

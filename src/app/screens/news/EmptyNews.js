@@ -1,0 +1,29 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import {EmptyState} from '#app/components/layout/EmptyState.js';
+import {CATEGORY_LABELS} from '#core/news/newsLabels.js';
+import {CATEGORY_ARTWORK} from './categoryArtwork.js';
+
+export function EmptyNews({feed, category, onShowAll}) {
+    if (category === null) {
+        return (
+            <EmptyState
+                actionLabel="Refresh"
+                icon={Newspaper}
+                isActionBusy={feed.isRequesting}
+                message="Patch notes, events and new skins appear here once they’re published."
+                onAction={feed.refreshAll}
+                title="No news yet"
+            />
+        );
+    }
+
+    return (
+        <EmptyState
+            actionLabel="Show all news"
+            icon={CATEGORY_ARTWORK[category].icon}
+            message="Check back later, or see what else is new."
+            onAction={onShowAll}
+            title={`No ${CATEGORY_LABELS[category]} posts yet`}
+        />
+    );
+}
