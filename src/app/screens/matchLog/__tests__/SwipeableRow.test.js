@@ -1,0 +1,62 @@
+import {screen} from '@testing-library/react-native';
+import {advanceTime, pressButton} from '#test/support/appDriver.js';
+import {dragElement} from '#test/support/dragElement.js';
+import {createMatches} from '#test/support/matchFixtures.js';
+import {createDeviceWithMatches, launchAtRoute, swipeRowOpen} from '#test/support/matchLogDriver.js';
+
+const ROW_TEST_ID = 'hero-stats-row-aldric';
+
+function countOpenRows() {
+    return screen.queryAllByRole('button', {name: 'Delete'}).length;
+}
+
+beforeEach(async () => {
+    await launchAtRoute('MyHeroStats', await createDeviceWithMatches(createMatches([{}, {heroId: 'brumm', heroName: 'Brumm'}])));
+});
+
+test.each([
+    ['vertical', {deltaY: -180}],
+    ['diagonal', {deltaX: -120, deltaY: -120}],
+    ['rightward', {deltaX: 180}],
+])('a closed row does not claim a %s drag', async (_, delta) => {
+    expect(await dragElement(screen.getByTestId(ROW_TEST_ID), delta)).toBe(false);
+});
+
+test.each([
+    [-40, 0],
+    [-180, 1],
+])('a drag by %i points leaves %i rows open', async (deltaX, expectedCount) => {
+    await dragElement(screen.getByTestId(ROW_TEST_ID), {deltaX});
+
+    expect(countOpenRows()).toBe(expectedCount);
+});
+
+test('a rightward swipe closes an open row', async () => {
+    await swipeRowOpen(ROW_TEST_ID);
+
+    await dragElement(screen.getByTestId(ROW_TEST_ID), {deltaX: 180});
+
+    expect(countOpenRows()).toBe(0);
+});
+
+test('a tap closes an open row', async () => {
+    await swipeRowOpen(ROW_TEST_ID);
+
+    await pressButton('Hide actions');
+    await advanceTime(300);
+
+    expect(countOpenRows()).toBe(0);
+});
+
+test('opening a row closes the other', async () => {
+    await swipeRowOpen(ROW_TEST_ID);
+    await swipeRowOpen('hero-stats-row-brumm');
+
+    expect(countOpenRows()).toBe(1);
+});
+
+test('the list scrolls again after a swipe', async () => {
+    await swipeRowOpen(ROW_TEST_ID);
+
+    expect(screen.getByTestId('match-log-list')).toHaveProp('scrollEnabled', true);
+});
