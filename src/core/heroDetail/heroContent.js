@@ -1,6 +1,8 @@
 import {compareStrings, indexByField} from '../collections.js';
 import {formatNumber} from '../format/numbers.js';
 
+const MAX_POST_COUNT = 5;
+
 function filterByHero(records, heroId) {
     return records.filter((record) => record.heroId === heroId);
 }
@@ -29,7 +31,10 @@ export function listHeroGuides(guides, heroId) {
 }
 
 export function listHeroNews(posts, heroId) {
-    return posts.filter((post) => post.heroIds.includes(heroId)).sort(compareNewestFirst);
+    return posts
+        .filter((post) => post.heroIds.includes(heroId))
+        .sort(compareNewestFirst)
+        .slice(0, MAX_POST_COUNT);
 }
 
 export function listLoreParagraphs(lore) {
@@ -37,6 +42,11 @@ export function listLoreParagraphs(lore) {
         .split(/\n\s*\n/)
         .map((paragraph) => paragraph.trim())
         .filter(Boolean);
+}
+
+/** Jungle and Roam are positions rather than lanes of the map, so they have no suffix. */
+export function formatLane(lane) {
+    return ['Jungle', 'Roam'].includes(lane) ? lane : `${lane} lane`;
 }
 
 /** A skill whose `cooldownSec` is null is a passive. */

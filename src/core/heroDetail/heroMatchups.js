@@ -1,8 +1,7 @@
+import {PAIR_DECIMAL_COUNT} from '../draft/draftLabels.js';
 import {getPairScore} from '../draft/pairScores.js';
 import {getDisplayedSign} from '../format/numbers.js';
 import {compareHeroNames} from '../heroes/roster.js';
-
-export const PAIR_DECIMAL_COUNT = 1;
 
 const MAX_MATCHUP_COUNT = 5;
 

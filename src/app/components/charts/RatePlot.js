@@ -21,7 +21,7 @@ export function RatePlot({history: {segments, lastPoint}}) {
     const formatPoints = (points) => points.map(({x, y}) => `${scaleX(x)},${scaleY(y)}`).join(' ');
 
     return (
-        <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)} style={styles.plot}>
+        <View onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)} style={styles.plot} testID="rate-plot">
             <Svg height={PLOT_HEIGHT} width="100%">
                 <Defs>
                     <LinearGradient gradientUnits="userSpaceOnUse" id={gradientId} x1={0} x2={0} y1={0} y2={PLOT_HEIGHT}>

@@ -1,13 +1,16 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import {StyleSheet} from 'react-native';
 import {Button} from '#app/components/controls/Button.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
+import {Divider} from '#app/components/layout/Divider.js';
 import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {ScrollContent} from '#app/components/layout/ScrollContent.js';
 import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {useFeed} from '#app/hooks/useFeed.js';
+import {SPACING} from '#app/theme/metrics.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {indexHeroesById} from '#core/heroes/roster.js';
 import {CardSkeleton} from '../heroDetail/CardSkeleton.js';
@@ -39,7 +42,11 @@ export function CompareScreen({heroId, otherHeroId, onChooseHero, onSwap, onBack
         return (
             <>
                 <ComparedHeroes hero={hero} onChooseHero={onChooseHero} otherHero={otherHero} />
-                <ScrollContent refreshControl={<FeedRefreshControl onRefresh={feed.refreshAll} />} testID="compare-scroll-view">
+                <Divider />
+                <ScrollContent
+                    contentContainerStyle={styles.content}
+                    refreshControl={<FeedRefreshControl onRefresh={feed.refreshAll} />}
+                    testID="compare-scroll-view">
                     {otherHero ? (
                         <ComparisonSections heroes={[hero, otherHero]} statistics={statistics} />
                     ) : (
@@ -48,7 +55,7 @@ export function CompareScreen({heroId, otherHeroId, onChooseHero, onSwap, onBack
                             icon={ArrowLeftRight}
                             message={`See another hero’s abilities, rates and attributes beside those of ${hero.name}.`}
                             onAction={onChooseHero}
-                            title="Pick a second hero"
+                            title={otherHeroId === heroId ? 'Pick a different hero' : 'Pick a second hero'}
                         />
                     )}
                 </ScrollContent>
@@ -68,3 +75,7 @@ export function CompareScreen({heroId, otherHeroId, onChooseHero, onSwap, onBack
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    content: {paddingTop: SPACING.lg},
+});

@@ -12,8 +12,8 @@ import {HERO_COLORS} from './heroColors.js';
 /** The two heroes, fixed above the columns of their figures. Pressing the second one replaces it. */
 export function ComparedHeroes({hero, otherHero, onChooseHero}) {
     const isCompact = useIsCompact();
-    const portraitSize = isCompact ? TOUCH_TARGET : 60;
-    const nameVariant = isCompact ? 'numberSmall' : 'title';
+    const portraitSize = isCompact ? TOUCH_TARGET : 52;
+    const nameVariant = isCompact ? 'numberSmall' : 'number';
     const [color, otherColor] = HERO_COLORS;
 
     return (

@@ -22,6 +22,7 @@ import {HeroNotFound} from './HeroNotFound.js';
 import {LoreTab} from './lore/LoreTab.js';
 import {OverviewTab} from './overview/OverviewTab.js';
 import {SkillsTab} from './skills/SkillsTab.js';
+import {TabContent} from './TabContent.js';
 import {useHeroStatistics} from './useHeroStatistics.js';
 
 export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCompare, onOpenHero, onOpenGuide, onOpenPost, onLogMatch, onOpenMatches}) {
@@ -77,7 +78,11 @@ export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCom
                 {tab === 'builds' && <BuildsTab feed={buildsFeed} hero={hero} items={roster.items} />}
                 {tab === 'guides' && <GuidesTab feed={guidesFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} />}
                 {tab === 'lore' && <LoreTab feed={rosterFeed} hero={hero} />}
-                {tab === 'myStats' && <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />}
+                {tab === 'myStats' && (
+                    <TabContent>
+                        <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />
+                    </TabContent>
+                )}
             </CollapsingLayout>
         </Screen>
     );

@@ -1,5 +1,6 @@
 import {useFeed} from '#app/hooks/useFeed.js';
 import {useRecord} from '#app/hooks/useRecord.js';
+import {formatRankAndPeriod} from '#core/draft/draftLabels.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {getMatrixKey, getMetaKey} from '#core/feed/feedKeys.js';
 import {formatRank} from '#core/format/labels.js';
@@ -16,6 +17,6 @@ export function useHeroStatistics() {
         statsFeed: useFeed({stats: getMetaKey(rank, region)}),
         statsFilterLabel: `${formatRank(rank)} · ${region}`,
         matrixFeed: useFeed({matrix: getMatrixKey(rank, periodDays)}),
-        matrixFilterLabel: `${formatRank(rank)} · ${periodDays} days`,
+        matrixFilterLabel: formatRankAndPeriod({rank, periodDays}),
     };
 }

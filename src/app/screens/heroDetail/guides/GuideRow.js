@@ -24,7 +24,7 @@ export function GuideRow({guide, hero, onPress}) {
                 <View style={styles.thumbnail}>
                     <HeroPortrait hero={hero} size={THUMBNAIL_SIZE} />
                     <View style={[styles.playButton, {backgroundColor: colors.accent}]}>
-                        <Icon color="onAccent" icon={Play} isFilled size={14} />
+                        <Icon color="onAccent" icon={Play} isFilled size={12} />
                     </View>
                 </View>
             ) : (
@@ -44,6 +44,15 @@ export function GuideRow({guide, hero, onPress}) {
 const styles = StyleSheet.create({
     row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md, padding: SPACING.md},
     thumbnail: {alignItems: 'center', borderRadius: RADIUS.control, height: THUMBNAIL_SIZE, justifyContent: 'center', width: THUMBNAIL_SIZE},
-    playButton: {alignItems: 'center', borderRadius: RADIUS.full, height: 30, justifyContent: 'center', position: 'absolute', width: 30},
+    playButton: {
+        alignItems: 'center',
+        borderRadius: RADIUS.full,
+        bottom: -SPACING.xs,
+        height: 24,
+        justifyContent: 'center',
+        position: 'absolute',
+        right: -SPACING.xs,
+        width: 24,
+    },
     text: {flex: 1, gap: SPACING.xs},
 });

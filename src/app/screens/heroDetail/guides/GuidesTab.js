@@ -2,28 +2,47 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Section} from '#app/components/layout/Section.js';
-import {listHeroGuides} from '#core/heroDetail/heroContent.js';
+import {NewsRow} from '#app/screens/news/NewsRow.js';
+import {listHeroGuides, listHeroNews} from '#core/heroDetail/heroContent.js';
 import {CardSkeleton} from '../CardSkeleton.js';
 import {EmptyTab} from '../EmptyTab.js';
+import {NoticeCard} from '../NoticeCard.js';
 import {TabContent} from '../TabContent.js';
 import {GuideRow} from './GuideRow.js';
 
-export function GuidesTab({hero, feed, onOpenGuide}) {
-    function renderGuides({guides}) {
+export function GuidesTab({hero, feed, onOpenGuide, onOpenPost}) {
+    function renderGuides({guides, posts}) {
         const heroGuides = listHeroGuides(guides, hero.id);
+        const heroPosts = listHeroNews(posts ?? [], hero.id);
+        const emptyMessage = `Articles and videos for ${hero.name} haven’t been published.`;
 
-        if (heroGuides.length === 0) {
-            return <EmptyTab feed={feed} icon={BookOpen} message={`Articles and videos for ${hero.name} haven’t been published.`} title="No guides yet" />;
+        if (heroGuides.length === 0 && heroPosts.length === 0) {
+            return <EmptyTab feed={feed} icon={BookOpen} message={emptyMessage} title="No guides yet" />;
         }
 
         return (
-            <Section label="Articles and videos">
-                <ListCard>
-                    {heroGuides.map((guide) => (
-                        <GuideRow guide={guide} hero={hero} key={guide.id} onPress={onOpenGuide} />
-                    ))}
-                </ListCard>
-            </Section>
+            <>
+                <Section label="Articles and videos">
+                    {heroGuides.length === 0 ? (
+                        <NoticeCard icon={BookOpen} message={emptyMessage} />
+                    ) : (
+                        <ListCard>
+                            {heroGuides.map((guide) => (
+                                <GuideRow guide={guide} hero={hero} key={guide.id} onPress={onOpenGuide} />
+                            ))}
+                        </ListCard>
+                    )}
+                </Section>
+                {heroPosts.length > 0 && (
+                    <Section label="Related news">
+                        <ListCard>
+                            {heroPosts.map((post) => (
+                                <NewsRow key={post.id} onPress={onOpenPost} post={post} />
+                            ))}
+                        </ListCard>
+                    </Section>
+                )}
+            </>
         );
     }
 

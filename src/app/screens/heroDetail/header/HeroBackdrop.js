@@ -12,7 +12,7 @@ const BLUR_RADIUS = 24;
 /** The gradient's opacity at the top edge. The light theme needs more, because portraits are mostly dark. */
 const TOP_OPACITY = {dark: 0.6, light: 0.82};
 
-/** The blurred portrait, or a tint of the accent colour without one, under a gradient to the screen's background. */
+/** The blurred portrait, or a neutral tint without one, under a gradient to the screen's background. */
 export const HeroBackdrop = memo(function HeroBackdrop({hero}) {
     const {scheme, colors} = useTheme();
     const insets = useSafeAreaInsets();
@@ -22,7 +22,7 @@ export const HeroBackdrop = memo(function HeroBackdrop({hero}) {
     return (
         <View aria-hidden style={[styles.backdrop, {height: insets.top + BACKDROP_HEIGHT}]}>
             {source === null ? (
-                <View style={[styles.fill, {backgroundColor: tintColor(colors.accent, 0.45)}]} />
+                <View style={[styles.fill, {backgroundColor: tintColor(colors.textSecondary, 0.6)}]} />
             ) : (
                 <Image blurRadius={BLUR_RADIUS} onError={reportError} source={source} style={styles.fill} testID="hero-backdrop-image" />
             )}

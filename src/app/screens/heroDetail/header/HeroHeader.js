@@ -7,6 +7,7 @@ import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {formatCalendarDate} from '#core/format/dates.js';
+import {formatLane} from '#core/heroDetail/heroContent.js';
 import {buildMetaRows} from '#core/meta/metaRows.js';
 import {Caption} from '../Caption.js';
 import {HeroRates} from './HeroRates.js';
@@ -29,8 +30,8 @@ export const HeroHeader = memo(function HeroHeader({hero, stats, status, filterL
                         {hero.name}
                     </Text>
                     <View style={styles.badges}>
-                        {[...hero.roles, ...hero.lanes].map((label) => (
-                            <Badge key={label} label={label} />
+                        {[...hero.roles, ...hero.lanes.map(formatLane)].map((label) => (
+                            <Badge isTinted key={label} label={label} />
                         ))}
                         {metaRow?.tier && <TierBadge tier={metaRow.tier} />}
                     </View>
