@@ -29,7 +29,14 @@ test('meta with the longest filters, an ad and low-sample rows', async ({app, pa
     await captureScreen('meta-longest-filters-ad');
     await selectDropdownOption(page, 'Rank', 'Warrior');
     await selectDropdownOption(page, 'Region', 'Europe');
-    await page.getByText('low sample').last().scrollIntoViewIfNeeded();
+    await selectDropdownOption(page, 'Lane', 'All lanes');
+    await expect(async () => {
+        await page
+            .getByTestId(/^meta-row-/)
+            .last()
+            .scrollIntoViewIfNeeded();
+        await expect(page.getByText('low sample').last()).toBeInViewport({timeout: 200});
+    }).toPass({intervals: [100]});
     await captureScreen('meta-low-sample');
 });
 

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {RADIUS, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Icon} from '../Icon.js';
@@ -13,6 +14,7 @@ import {Touchable} from './Touchable.js';
 /** A button that opens its `options`, a list of `{value, label}`, in a sheet titled `label`. */
 export function Dropdown({label, icon, options, value, onChange, testID}) {
     const {colors} = useTheme();
+    const isCompact = useIsCompact();
     const [isOpen, setIsOpen] = useState(false);
     const selectedOption = options.find((option) => option.value === value);
 
@@ -30,8 +32,8 @@ export function Dropdown({label, icon, options, value, onChange, testID}) {
                 style={styles.target}
                 testID={testID}>
                 <View style={[styles.field, {backgroundColor: colors.surface, borderColor: colors.border}]}>
-                    {icon && <Icon color="accent" icon={icon} size={16} />}
-                    <Text variant="control">{selectedOption.label}</Text>
+                    {icon && !isCompact && <Icon color="accent" icon={icon} size={16} />}
+                    <Text variant={isCompact ? 'detailEmphasis' : 'control'}>{selectedOption.label}</Text>
                     <Icon color="textSecondary" icon={ChevronDown} size={16} />
                 </View>
             </Touchable>

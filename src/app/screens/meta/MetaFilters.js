@@ -3,10 +3,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Dropdown} from '#app/components/controls/Dropdown.js';
+import {DropdownRow} from '#app/components/controls/DropdownRow.js';
 import {createOptions, LANE_FILTER_OPTIONS, RANK_OPTIONS, RATE_OPTIONS} from '#app/components/controls/options.js';
 import {SegmentedControl} from '#app/components/controls/SegmentedControl.js';
 import {MyHeroesChip} from '#app/components/heroes/MyHeroesChip.js';
-import {ScrollRow} from '#app/components/layout/ScrollRow.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {GLOBAL_REGION} from '#core/feed/enums.js';
 
@@ -16,11 +16,11 @@ export const MetaFilters = memo(function MetaFilters({filters, regions, onChange
 
     return (
         <>
-            <ScrollRow>
+            <DropdownRow>
                 <Dropdown icon={Crown} label="Rank" onChange={(rank) => onChange({rank})} options={RANK_OPTIONS} value={filters.rank} />
                 <Dropdown icon={Globe} label="Region" onChange={(region) => onChange({region})} options={regionOptions} value={filters.region} />
                 <Dropdown label="Lane" onChange={(lane) => onChange({lane})} options={LANE_FILTER_OPTIONS} value={filters.lane} />
-            </ScrollRow>
+            </DropdownRow>
             <View style={styles.sortRow}>
                 <SegmentedControl
                     label="Sort by"

@@ -41,12 +41,10 @@ export const MetaRow = memo(function MetaRow({row, position, sortKey, scaleRate,
             )}
             <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
             <View style={styles.identity}>
-                <View style={styles.nameLine}>
-                    <Text style={styles.name} variant={isCompact ? 'detailEmphasis' : 'emphasis'}>
-                        {hero.name}
-                    </Text>
-                    {tier && <TierBadge tier={tier} />}
-                </View>
+                <Text style={styles.name} variant={isCompact ? 'detailEmphasis' : 'emphasis'}>
+                    {hero.name}
+                </Text>
+                {tier && <TierBadge tier={tier} />}
                 <View style={styles.detailLine}>
                     <Text color="textSecondary" variant="caption">
                         {hero.roles[0]}
@@ -79,9 +77,9 @@ export const MetaRow = memo(function MetaRow({row, position, sortKey, scaleRate,
 const styles = StyleSheet.create({
     row: {alignItems: 'center', flexDirection: 'row', minHeight: ROW_HEIGHT, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs},
     position: {width: 24},
-    identity: {flex: 1, marginLeft: SPACING.sm},
-    nameLine: {alignItems: 'center', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap'},
+    identity: {alignItems: 'center', columnGap: SPACING.xs, flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: SPACING.sm},
     name: {flexShrink: 1},
-    detailLine: {alignItems: 'center', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap'},
+    // The basis is too wide to fit after the name, but fits after a tier badge that a long name has wrapped.
+    detailLine: {alignItems: 'center', columnGap: SPACING.xs, flexBasis: '75%', flexDirection: 'row', flexGrow: 1, flexWrap: 'wrap'},
     tag: {paddingHorizontal: SPACING.xs, paddingVertical: 0},
 });

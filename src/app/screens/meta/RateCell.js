@@ -3,19 +3,19 @@ import {Meter} from '#app/components/Meter.js';
 import {Text} from '#app/components/Text.js';
 import {formatRate} from '#core/format/numbers.js';
 
-/** The rates are already large, and their columns have a fixed width. */
-const MAX_RATE_FONT_SCALE = 1.05;
+/** The largest font scale at which a rate fits its column. */
+const MAX_RATE_FONT_SCALE = 1.1;
 const MIN_METER_FRACTION = 0.1;
 
 export function getRateColumnWidth(isCompact) {
-    return isCompact ? 48 : 54;
+    return isCompact ? 44 : 52;
 }
 
 /** One rate of a Meta row. With a `meterFraction`, a bar below it shows its position among the other heroes. */
 export function RateCell({rate, color, meterFraction, isCompact}) {
     return (
         <View style={[styles.cell, {minWidth: getRateColumnWidth(isCompact)}]}>
-            <Text color={color} maxFontSizeMultiplier={MAX_RATE_FONT_SCALE} variant="number">
+            <Text color={color} maxFontSizeMultiplier={MAX_RATE_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
                 {formatRate(rate)}
             </Text>
             {meterFraction !== null && <Meter color={color} fraction={Math.max(meterFraction, MIN_METER_FRACTION)} style={styles.meter} />}
