@@ -14,5 +14,5 @@ export function describeRecordProblem({label}, status) {
         return {title: `Update Lanecall to open your ${label}`, message: 'A newer version of the app saved this data. It’s kept as it is.'};
     }
 
-    return {title: `Your ${label} can’t be opened`, message: 'The saved file couldn’t be read. It’s kept as it is, and nothing is saved over it.'};
+    return {title: `Your ${label} can’t be opened`, message: 'The saved file couldn’t be read. Nothing will be saved over it.'};
 }

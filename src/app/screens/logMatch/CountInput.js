@@ -4,6 +4,7 @@ import {Section} from '#app/components/layout/Section.js';
 import {RADIUS} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {FONTS, MAX_FONT_SCALE} from '#app/theme/typography.js';
+import {MISSING_VALUE} from '#core/format/numbers.js';
 
 // The plain number pad of iOS types the digits of the keyboard's language, such as Arabic or Burmese.
 const KEYBOARD_TYPE = Platform.select({ios: 'ascii-capable-number-pad', default: 'number-pad'});
@@ -24,6 +25,8 @@ export function CountInput({label, value, error, onChange, testID}) {
                 onBlur={() => setIsFocused(false)}
                 onChangeText={onChange}
                 onFocus={() => setIsFocused(true)}
+                placeholder={isFocused ? undefined : MISSING_VALUE}
+                placeholderTextColor={colors.textSecondary}
                 selectTextOnFocus
                 style={[styles.input, {backgroundColor: colors.surface, borderColor: error ? colors.negative : validBorderColor, color: colors.textPrimary}]}
                 testID={testID}

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {Chip} from '#app/components/controls/Chip.js';
 import {createOptions} from '#app/components/controls/options.js';
 import {SegmentedControl} from '#app/components/controls/SegmentedControl.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
@@ -18,6 +17,7 @@ import {FieldButton} from './FieldButton.js';
 import {FieldError} from './FieldError.js';
 
 const RESULT_OPTIONS = createOptions(RESULTS, (result) => RESULT_LABELS[result]);
+const LANE_OPTIONS = createOptions(LANES);
 
 export function MatchFormFields({form, errors, onChangeField, onChooseHero}) {
     const {isMotionReduced} = useTheme();
@@ -68,12 +68,8 @@ export function MatchFormFields({form, errors, onChangeField, onChooseHero}) {
                     <FieldError key={field} message={errors[field]} />
                 ))}
             </View>
-            <Section label="Lane" style={styles.laneSection}>
-                <View aria-label="Lane" role="radiogroup" style={styles.lanes}>
-                    {LANES.map((lane) => (
-                        <Chip isSelected={lane === form.lane} key={lane} label={lane} onPress={() => onChangeField('lane', lane)} />
-                    ))}
-                </View>
+            <Section label="Lane">
+                <SegmentedControl label="Lane" onChange={(lane) => onChangeField('lane', lane)} options={LANE_OPTIONS} value={form.lane} />
             </Section>
             <DateField
                 error={errors.playedOn}
@@ -89,7 +85,4 @@ export function MatchFormFields({form, errors, onChangeField, onChooseHero}) {
 const styles = StyleSheet.create({
     counts: {gap: SPACING.sm},
     countInputs: {flexDirection: 'row', gap: SPACING.sm},
-    // A chip's touch target is taller than the chip.
-    laneSection: {gap: SPACING.xs, marginBottom: -SPACING.xs},
-    lanes: {columnGap: 6, flexDirection: 'row', flexWrap: 'wrap'},
 });

@@ -20,7 +20,7 @@ export function RowContent({row: {hero, details, figures}}) {
                 </Text>
             </View>
             {figures.map(({value, label, color}) => (
-                <View key={label} style={styles.figure}>
+                <View key={label} style={[styles.figure, isCompact && styles.compactFigure]}>
                     <Text color={color} variant={isCompact ? 'numberSmall' : 'number'}>
                         {value}
                     </Text>
@@ -36,5 +36,6 @@ export function RowContent({row: {hero, details, figures}}) {
 const styles = StyleSheet.create({
     row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, minHeight: ROW_HEIGHT, paddingVertical: SPACING.sm},
     identity: {flex: 1, marginLeft: SPACING.xxs},
-    figure: {alignItems: 'flex-end', minWidth: 32},
+    figure: {alignItems: 'flex-end', minWidth: 38},
+    compactFigure: {minWidth: 28},
 });
