@@ -49,6 +49,7 @@ export async function createFeedApp({repository, rateLimitPerMinute, trustedProx
         logger: {level: logLevel, serializers: LOG_SERIALIZERS},
         logController: new LogController({disableRequestLogging: true}),
         childLoggerFactory: (logger) => logger,
+        frameworkErrors: handleError,
         requestTimeout: REQUEST_TIMEOUT_MS,
         return503OnClosing: false,
         trustProxy: trustedProxies,

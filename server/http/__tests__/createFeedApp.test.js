@@ -4,6 +4,14 @@ import {createNewsRelease} from '../../../test/support/releases.js';
 const PROXY_ADDRESS = '192.0.2.1';
 const release = createNewsRelease('Patch notes');
 
+test('answers a malformed URL in the same format as other errors', async () => {
+    const app = await createTestFeedApp(release);
+    const response = await app.inject('/media/%zz');
+
+    expect(response).toMatchObject({statusCode: 400, headers: {'cache-control': 'no-store'}});
+    expect(response.json()).toEqual({message: expect.any(String)});
+});
+
 describe('cross-origin access', () => {
     const origin = 'https://preview.example';
 
