@@ -1,0 +1,95 @@
+import {screen} from '@testing-library/react-native';
+import {getMetaKey, HEROES_KEY} from '#core/feed/feedKeys.js';
+import {starredHeroesRecord} from '#core/heroes/starredHeroesRecord.js';
+import {metaFiltersRecord} from '#core/meta/metaFiltersRecord.js';
+import {launchApp, pressAndroidBack, pressByRole, pressByTestId, pullToRefresh} from '#test/support/appDriver.js';
+import {createHero, createMetaStat, createRoster} from '#test/support/factories.js';
+import {createDeviceWithBodies, getQueriesWithin, launchHeroDetail} from '#test/support/heroDetailDriver.js';
+import {createTestDevice} from '#test/support/testDevice.js';
+
+const META_KEY = getMetaKey('All', 'Global');
+
+function getStar() {
+    return screen.getByRole('checkbox', {name: 'Star Aldric'});
+}
+
+test('a Meta row opens the rates and tier of the Meta tab’s rank and region, and names both', async () => {
+    const device = createDeviceWithBodies({[getMetaKey('MythicHonor', 'Europe')]: [createMetaStat({winRate: 0.564, pickRate: 0.028, banRate: 0.412})]});
+    await device.seedRecord(metaFiltersRecord, {...metaFiltersRecord.defaultValue, rank: 'MythicHonor', region: 'Europe'});
+    await launchApp(device);
+
+    await pressByTestId('meta-row-aldric');
+
+    expect(screen.getByTestId('hero-header')).toHaveTextContent(/56\.4%Win rate2\.8%Pick rate41\.2%Ban rateMythic Honor · Europe$/);
+    expect(getQueriesWithin('hero-header').getByLabelText('Tier S')).toBeOnTheScreen();
+});
+
+test('a low sample is tagged and has no tier', async () => {
+    await launchHeroDetail('Lore', createDeviceWithBodies({[META_KEY]: [createMetaStat({matches: 99})]}));
+
+    expect(screen.getByText('low sample')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Tier/)).not.toBeOnTheScreen();
+});
+
+test('a hero without statistics or a release date shows dashes and the reason', async () => {
+    await launchHeroDetail('Lore', createDeviceWithBodies({[HEROES_KEY]: createRoster({heroes: [createHero()]}), [META_KEY]: []}));
+
+    expect(screen.getByTestId('hero-header')).toHaveTextContent(/Roam–Win rate–Pick rate–Ban rateNo data for All ranks · Global yet$/);
+});
+
+test('a hero that a refresh removes is reported as not found', async () => {
+    const {feedServer} = await launchHeroDetail();
+    feedServer.bodies.set(HEROES_KEY, createRoster());
+
+    await pullToRefresh('hero-detail-scroll-view');
+
+    expect(screen.getByText('Hero not found')).toBeOnTheScreen();
+});
+
+test('the banner appears when only the statistics fail to refresh', async () => {
+    const {feedServer} = await launchHeroDetail();
+    feedServer.bodies.set(META_KEY, 'invalid body');
+
+    await pullToRefresh('hero-detail-scroll-view');
+
+    expect(screen.getByTestId('last-updated-banner')).toBeOnTheScreen();
+});
+
+test('Android back leaves the hero from any sub-tab', async () => {
+    await launchHeroDetail('Builds');
+
+    await pressAndroidBack();
+
+    expect(screen.getByTestId('heroes-screen')).toBeOnTheScreen();
+});
+
+describe('the star', () => {
+    test('survives a relaunch', async () => {
+        const device = await launchHeroDetail();
+
+        await pressByRole('checkbox', 'Star Aldric');
+        await launchHeroDetail('Overview', device);
+
+        expect(getStar()).toBeChecked();
+    });
+
+    test('removes only its own hero from the record', async () => {
+        const device = createTestDevice();
+        await device.seedRecord(starredHeroesRecord, ['aldric', 'ankhet']);
+        await launchHeroDetail('Overview', device);
+
+        await pressByRole('checkbox', 'Star Aldric');
+
+        expect(await device.readRecord(starredHeroesRecord)).toEqual(['ankhet']);
+    });
+
+    test('stays empty and reports a failed save', async () => {
+        const {services} = await launchHeroDetail();
+        services.recordStorage.isDiskFull = true;
+
+        await pressByRole('checkbox', 'Star Aldric');
+
+        expect(getStar()).not.toBeChecked();
+        expect(screen.getByText(/^Couldn’t save your starred heroes/)).toBeOnTheScreen();
+    });
+});

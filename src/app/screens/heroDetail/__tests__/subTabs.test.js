@@ -1,0 +1,101 @@
+import {screen} from '@testing-library/react-native';
+import {BUILDS_KEY, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
+import {matchLogRecord} from '#core/matches/matchLogRecord.js';
+import {advanceTime, launchApp, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
+import {createBuild, createHero, createMatch, createRoster, createSkill} from '#test/support/factories.js';
+import {createDeviceWithBodies, launchHeroDetail} from '#test/support/heroDetailDriver.js';
+import {createTestDevice} from '#test/support/testDevice.js';
+
+const EMPTY_BODIES = {[HEROES_KEY]: createRoster({heroes: [createHero()]}), [BUILDS_KEY]: [], [GUIDES_KEY]: [], [NEWS_KEY]: []};
+
+test.each([
+    ['Skills', 'No skills yet'],
+    ['Builds', 'No builds yet'],
+    ['Guides', 'No guides yet'],
+    ['Lore', 'No lore yet'],
+    ['My Stats', 'Log your first match'],
+])('%s has an empty state', async (tabName, expectedTitle) => {
+    await launchHeroDetail(tabName, createDeviceWithBodies(EMPTY_BODIES));
+
+    expect(screen.getByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
+});
+
+test('Refresh in an empty state loads newly published content', async () => {
+    const {feedServer} = await launchHeroDetail('Builds', createDeviceWithBodies(EMPTY_BODIES));
+    feedServer.bodies.set(BUILDS_KEY, [createBuild()]);
+
+    await pressButton('Refresh');
+
+    expect(screen.getByText('Global #1 Aldric')).toBeOnTheScreen();
+});
+
+test('Skills shows a skill’s name, cooldown and description', async () => {
+    await launchHeroDetail('Skills');
+
+    expect(screen.getByTestId('skill-row')).toHaveTextContent('Shield Rush8 sCharges forward.');
+});
+
+test('Skills lists 14 skills that share a name', async () => {
+    const skills = Array.from({length: 14}, (_, order) => createSkill({id: `aldric-${order}`, order, cooldownSec: [null, 0, 0.5][order % 3]}));
+
+    await launchHeroDetail('Skills', createDeviceWithBodies({[HEROES_KEY]: createRoster({heroes: [createHero()], skills})}));
+
+    expect(screen.getAllByText('Shield Rush')).toHaveLength(14);
+});
+
+test('Builds shows the source, patch, six items, emblem and spell', async () => {
+    await launchHeroDetail('Builds');
+
+    expect(screen.getByTestId('build-card')).toHaveTextContent(/^Global #1 AldricPatch 2\.4(Swift [a-z]+){6}EmblemGuardianSpellBlink$/);
+});
+
+test('Builds keeps the slots of items that the roster lacks', async () => {
+    await launchHeroDetail('Builds', createDeviceWithBodies({[HEROES_KEY]: createRoster({heroes: [createHero()]})}));
+
+    expect(screen.getAllByText('Unknown item')).toHaveLength(6);
+});
+
+test('Builds goes from a skeleton to "Connect once to load data" when its first request times out', async () => {
+    const {feedServer} = await launchApp();
+    feedServer.faultMode = 'timeout';
+    await pressByTestId('tab-heroes');
+    await pressByTestId('hero-tile-aldric');
+    await pressByRole('tab', 'Builds');
+    expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
+
+    await advanceTime(10000);
+
+    expect(screen.getByText('Connect once to load data')).toBeOnTheScreen();
+});
+
+test('Guides opens a related news post', async () => {
+    await launchHeroDetail('Guides');
+
+    await pressButton(/Patch 2\.4 notes/);
+
+    expect(screen.getByText('Shields are weaker.')).toBeOnTheScreen();
+});
+
+test('Guides lists related news for a hero without guides', async () => {
+    await launchHeroDetail('Guides', createDeviceWithBodies({[GUIDES_KEY]: []}));
+
+    expect(screen.getByText('Patch 2.4 notes')).toBeOnTheScreen();
+});
+
+test('My Stats opens Log Match with the hero selected', async () => {
+    await launchHeroDetail('My Stats');
+
+    await pressButton('Log a match');
+
+    expect(screen.getByTestId('match-hero-field')).toHaveTextContent(/Aldric/);
+});
+
+test('My Stats opens the hero’s matches', async () => {
+    const device = createTestDevice();
+    await device.seedRecord(matchLogRecord, [createMatch()]);
+    await launchHeroDetail('My Stats', device);
+
+    await pressButton('See all matches');
+
+    expect(screen.getByTestId('hero-matches-screen')).toBeOnTheScreen();
+});
