@@ -1,6 +1,6 @@
 import {COUNT_LABELS} from './matchLabels.js';
 import {getMatchHero} from './matchLog.js';
-import {COUNT_FIELDS, isCalendarDate, isCount, MAX_COUNT} from './userMatch.js';
+import {COUNT_FIELDS, EXPECTED_COUNT_FORM, isCalendarDate, isCount} from './userMatch.js';
 
 /**
  * The values of the Log Match form. The three counts are the text as typed.
@@ -55,7 +55,7 @@ function getDateError(playedOn, {today, savedDate}) {
  * @returns {Partial<Record<keyof MatchForm, string>>}
  */
 export function validateMatchForm(form, dates) {
-    const getCountError = (field) => (isCount(parseCount(form[field])) ? null : `${COUNT_LABELS[field]} must be a whole number from 0 to ${MAX_COUNT}`);
+    const getCountError = (field) => (isCount(parseCount(form[field])) ? null : `${COUNT_LABELS[field]} must be ${EXPECTED_COUNT_FORM}`);
     const errors = [
         ['hero', form.hero === null ? 'A hero is required' : null],
         ...COUNT_FIELDS.map((field) => [field, getCountError(field)]),

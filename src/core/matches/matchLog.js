@@ -29,5 +29,5 @@ export const sortMatchesByRecency = memoizeByObject((matches) =>
 
 /** Returns the hero of `match` from the map `heroesById`, else a hero without portrait or lanes that has the stored name. */
 export function getMatchHero(match, heroesById) {
-    return heroesById.get(match.heroId) ?? {id: match.heroId, name: match.heroName, portraitUrl: null, lanes: []};
+    return heroesById.get(match.heroId) ?? {id: match.heroId, name: match.heroName || match.heroId, portraitUrl: null, lanes: []};
 }

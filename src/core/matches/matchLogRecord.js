@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {findInvalidField} from './userMatch.js';
+import {findViolatedRule} from './userMatch.js';
 
 /** Returns a sentence for the player about the first defect of `value`, or null if it is a list of UserMatch with distinct ids. */
 export function findMatchLogDefect(value) {
@@ -10,10 +10,10 @@ export function findMatchLogDefect(value) {
     const matchIds = new Set();
 
     for (let index = 0; index < value.length; index++) {
-        const invalidField = findInvalidField(value[index]);
+        const violatedRule = findViolatedRule(value[index]);
 
-        if (invalidField !== null) {
-            return `Match ${index + 1} has no valid “${invalidField}”.`;
+        if (violatedRule !== undefined) {
+            return `In match ${index + 1}, “${violatedRule.field}” must be ${violatedRule.expectedForm}.`;
         }
 
         if (matchIds.has(value[index].id)) {

@@ -17,7 +17,10 @@ import {LANES} from '../feed/enums.js';
 
 export const RESULTS = ['win', 'loss'];
 export const COUNT_FIELDS = ['kills', 'deaths', 'assists'];
-export const MAX_COUNT = 99;
+
+const MAX_COUNT = 99;
+
+export const EXPECTED_COUNT_FORM = `a whole number from 0 to ${MAX_COUNT}`;
 
 const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/;
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
@@ -40,20 +43,26 @@ export function isCount(value) {
     return Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
 }
 
-// Plain predicates: without a JIT compiler, a valibot schema per field dominates the load time of a large log.
+function isTimestamp(value) {
+    return isExistingDate(value, TIMESTAMP_PATTERN);
+}
+
+// Plain predicates, because they run for every field of every match and Hermes has no JIT compiler.
 const FIELD_RULES = [
-    {field: 'id', isValid: (value) => isMatchingString(value, UUID_PATTERN)},
-    {field: 'heroId', isValid: (value) => typeof value === 'string'},
-    {field: 'heroName', isValid: (value) => typeof value === 'string'},
-    {field: 'result', isValid: (value) => RESULTS.includes(value)},
-    ...COUNT_FIELDS.map((field) => ({field, isValid: isCount})),
-    {field: 'lane', isValid: (value) => LANES.includes(value)},
-    {field: 'playedOn', isValid: isCalendarDate},
-    {field: 'createdAt', isValid: (value) => isExistingDate(value, TIMESTAMP_PATTERN)},
-    {field: 'updatedAt', isValid: (value) => isExistingDate(value, TIMESTAMP_PATTERN)},
+    {field: 'id', isValid: (value) => isMatchingString(value, UUID_PATTERN), expectedForm: 'a lowercase UUID'},
+    ...['heroId', 'heroName'].map((field) => ({field, isValid: (value) => typeof value === 'string', expectedForm: 'text'})),
+    {field: 'result', isValid: (value) => RESULTS.includes(value), expectedForm: RESULTS.join(' or ')},
+    ...COUNT_FIELDS.map((field) => ({field, isValid: isCount, expectedForm: EXPECTED_COUNT_FORM})),
+    {field: 'lane', isValid: (value) => LANES.includes(value), expectedForm: `one of ${LANES.join(', ')}`},
+    {field: 'playedOn', isValid: isCalendarDate, expectedForm: 'a date like 2027-01-31'},
+    ...['createdAt', 'updatedAt'].map((field) => ({field, isValid: isTimestamp, expectedForm: 'a UTC time like 2027-01-31T18:30:00.000Z'})),
 ];
 
-/** Returns the name of the first field of `value` that is missing or invalid, or null if `value` is a UserMatch. */
-export function findInvalidField(value) {
-    return FIELD_RULES.find((rule) => !rule.isValid(value?.[rule.field]))?.field ?? null;
+/**
+ * Returns the rule of the first field of `value` that is missing or invalid, or undefined if `value` is a UserMatch.
+ *
+ * @returns {{field: string, expectedForm: string} | undefined}
+ */
+export function findViolatedRule(value) {
+    return FIELD_RULES.find((rule) => !rule.isValid(value?.[rule.field]));
 }

@@ -4,6 +4,7 @@ import {LogMatchScreen} from '#app/screens/logMatch/LogMatchScreen.js';
 import {useMatchEditor} from '#app/screens/logMatch/useMatchEditor.js';
 import {HeroMatchesScreen} from '#app/screens/matchLog/HeroMatchesScreen.js';
 import {MyHeroStatsScreen} from '#app/screens/matchLog/MyHeroStatsScreen.js';
+import {SettingsScreen} from '#app/screens/settings/SettingsScreen.js';
 import {TASK_SCREEN_OPTIONS} from '../routeOptions.js';
 import {useLeaveConfirmation} from '../useLeaveConfirmation.js';
 import {useOpenHero} from '../useOpenHero.js';
@@ -69,8 +70,13 @@ function LogMatchRoute({navigation, route}) {
     );
 }
 
+function SettingsRoute({navigation}) {
+    return <SettingsScreen onBack={() => navigation.goBack()} />;
+}
+
 export const matchLogRoutes = [
     {name: 'MyHeroStats', component: MyHeroStatsRoute, options: SWIPEABLE_LIST_OPTIONS},
     {name: 'HeroMatches', component: HeroMatchesRoute, options: SWIPEABLE_LIST_OPTIONS},
     {name: 'LogMatch', component: LogMatchRoute, options: TASK_SCREEN_OPTIONS},
+    {name: 'Settings', component: SettingsRoute},
 ];
