@@ -10,7 +10,23 @@ import {FIXED_POINT_SCALE} from '../feed/statistics.js';
 /** Returns the cached map from a hero id to its row and column index in `matrix`. */
 const indexMatrixHeroes = memoizeByObject((matrix) => new Map(matrix.heroIds.map((heroId, index) => [heroId, index])));
 
-const getIndexSet = memoizeByObject((indexes) => new Set(indexes));
+/** A binary search. Most pairs of a small rank have a low sample, and building a Set of them takes longer than a whole ranking. */
+function includesSorted(ascendingValues, value) {
+    let startIndex = 0;
+    let endIndex = ascendingValues.length;
+
+    while (startIndex < endIndex) {
+        const middleIndex = Math.floor((startIndex + endIndex) / 2);
+
+        if (ascendingValues[middleIndex] < value) {
+            startIndex = middleIndex + 1;
+        } else {
+            endIndex = middleIndex;
+        }
+    }
+
+    return ascendingValues[startIndex] === value;
+}
 
 /**
  * Returns the score of `heroId` against (counter) or with (synergy) `otherHeroId`.
@@ -29,7 +45,7 @@ export function getPairScore(matrix, relation, heroId, otherHeroId) {
         return {score: null, isLowSample: false};
     }
 
-    return {score: cell / FIXED_POINT_SCALE, isLowSample: getIndexSet(matrix.lowSampleIndexes[relation]).has(row * matrix.heroIds.length + column)};
+    return {score: cell / FIXED_POINT_SCALE, isLowSample: includesSorted(matrix.lowSampleIndexes[relation], row * matrix.heroIds.length + column)};
 }
 
 /** Returns the PairScore of `hero` with each of `otherHeroes`, together with that `otherHero`. */

@@ -20,7 +20,7 @@ export const BestPickItem = memo(function BestPickItem({hero, score, onPress}) {
             <HeroPortrait hero={hero} size={isCompact ? 26 : 34} />
             <View style={styles.text}>
                 <NarrowHeroName name={hero.name} variant="captionEmphasis" />
-                <SuggestionScore score={score} variant="numberSmall" />
+                <SuggestionScore score={score} variant={isCompact ? 'numberSmall' : 'number'} />
             </View>
         </Touchable>
     );

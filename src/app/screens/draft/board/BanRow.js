@@ -11,7 +11,7 @@ import {SIDE_CAPACITIES} from '#core/draft/lineup.js';
 
 /** The whole row is one control, because ten touch targets do not fit side by side. */
 export function BanRow({bans, onPress}) {
-    const portraitSize = useIsCompact() ? 20 : 26;
+    const portraitSize = useIsCompact() ? 20 : 24;
     const banNames = bans.map((hero) => hero.name).join(', ');
 
     return (
