@@ -99,6 +99,21 @@ test('hero detail while loading', async ({app, page, captureScreen}) => {
     await captureScreen('heroDetail-loading');
 });
 
+test('a hero and a guide that no longer exist', async ({app, page, captureScreen}) => {
+    await app.launch();
+    await openGuide(page, KORVATH, 'korvath');
+    await app.goOffline();
+    await captureScreen('heroDetail-article-offline');
+    await app.setFaultMode('empty');
+    await app.advanceClock(7 * 60 * 60 * 1000);
+    await app.goOnline();
+    await expect(page.getByText('Guide not found')).toBeVisible();
+    await captureScreen('heroDetail-guide-not-found');
+    await page.getByRole('button', {name: 'Go back'}).click();
+    await expect(page.getByText('Hero not found')).toBeVisible();
+    await captureScreen('heroDetail-not-found');
+});
+
 test('compare', async ({app, page, captureScreen}) => {
     await app.launch();
     await openHero(page, SYLWEN);

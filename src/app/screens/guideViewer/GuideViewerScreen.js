@@ -23,11 +23,10 @@ export function GuideViewerScreen({guideId, isFocused, onBack}) {
             return <EmptyState actionLabel="Go back" icon={BookX} message="This guide is no longer published." onAction={onBack} title="Guide not found" />;
         }
 
-        return (
-            <>
-                {guide.kind === 'video' && <VideoView guide={guide} isFocused={isFocused} key={guide.videoId} onRefresh={feed.refreshAll} />}
-                <ArticleView guide={guide} />
-            </>
+        return guide.kind === 'video' ? (
+            <VideoView guide={guide} isFocused={isFocused} key={guide.videoId} onRefresh={feed.refreshAll} />
+        ) : (
+            <ArticleView guide={guide} />
         );
     }
 

@@ -39,6 +39,13 @@ test('plays the feed’s video inline and allows full screen', async () => {
     });
 });
 
+test('shows the title and description below the player', async () => {
+    await launchVideo();
+
+    expect(screen.getByRole('heading', {name: 'Holding the line'})).toBeOnTheScreen();
+    expect(screen.getByText('Stand in front.')).toBeOnTheScreen();
+});
+
 test('a media error during playback shows "Video unavailable"', async () => {
     await launchVideo();
     await postMessage('loadedmetadata');

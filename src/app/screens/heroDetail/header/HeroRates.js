@@ -55,6 +55,7 @@ export function HeroRates({metaRow, status, filterLabel}) {
 
 const styles = StyleSheet.create({
     rates: {flexDirection: 'row'},
-    captionRow: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center', paddingVertical: SPACING.sm},
+    // The bottom padding keeps the info button's touch target clear of the tabs.
+    captionRow: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center', paddingBottom: 14, paddingTop: 6},
     caption: {textAlign: 'center'},
 });
