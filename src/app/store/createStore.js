@@ -2,6 +2,8 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {connectionSlice} from './connectionSlice.js';
 import {createTaskCoordinator} from './createTaskCoordinator.js';
 import {feedSlice} from './feed/feedSlice.js';
+import {quizSlice} from './quiz/quizSlice.js';
+import {randomTeamSlice} from './randomTeam/randomTeamSlice.js';
 import {recordsSlice} from './records/recordsSlice.js';
 
 // Redux Toolkit's development checks would traverse whole feed bodies and the match log on every action.
@@ -11,7 +13,7 @@ const LARGE_ACTION_PATHS = ['payload.resource', 'payload.value'];
 /** @param {import('#core/ports.js').Services} services Thunks receive them as their third argument. */
 export function createStore(services) {
     return configureStore({
-        reducer: combineSlices(connectionSlice, feedSlice, recordsSlice),
+        reducer: combineSlices(connectionSlice, feedSlice, quizSlice, randomTeamSlice, recordsSlice),
         middleware: (getDefaultMiddleware) =>
             getDefaultMiddleware({
                 thunk: {extraArgument: {...services, ...createTaskCoordinator()}},

@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {RADIUS, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {Card} from './Card.js';
+import {Skeleton} from './Skeleton.js';
+import {SkeletonBlock} from './SkeletonBlock.js';
+
+/** The loading placeholder for full-width controls of `controlHeights`, above cards that each have a picture and two lines. */
+export function CardListSkeleton({controlHeights, cardCount}) {
+    return (
+        <Skeleton style={styles.skeleton}>
+            {controlHeights.map((height, controlIndex) => (
+                <SkeletonBlock height={height} key={controlIndex} radius={RADIUS.card} />
+            ))}
+            <View style={styles.label}>
+                <SkeletonBlock height={10} width={72} />
+            </View>
+            {Array.from({length: cardCount}, (_, cardIndex) => (
+                <Card key={cardIndex} style={styles.card}>
+                    <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={ROW_PORTRAIT_SIZE} />
+                    <View style={styles.text}>
+                        <SkeletonBlock height={14} width="35%" />
+                        <SkeletonBlock height={10} width="60%" />
+                    </View>
+                </Card>
+            ))}
+        </Skeleton>
+    );
+}
+
+const styles = StyleSheet.create({
+    skeleton: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs},
+    label: {marginTop: SPACING.sm},
+    card: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},
+    text: {flex: 1, gap: SPACING.sm},
+});

@@ -1,0 +1,58 @@
+import {StyleSheet} from 'react-native';
+import {EntranceView} from '#app/components/EntranceView.js';
+import {FeedImage} from '#app/components/feed/FeedImage.js';
+import {Text} from '#app/components/Text.js';
+import {RADIUS, SPACING} from '#app/theme/metrics.js';
+import {getAnswerHero} from '#core/quiz/questions.js';
+import {AttributesClue} from './AttributesClue.js';
+import {FlexibleArea} from './FlexibleArea.js';
+import {PositionClue} from './PositionClue.js';
+
+export function Clue({mode, question, questionIndex}) {
+    switch (mode) {
+        case 'portrait':
+            return (
+                <FlexibleArea maxHeight={280} minHeight={120}>
+                    {(height) => (
+                        <EntranceView
+                            accessible
+                            aria-label="Portrait of the hero to guess"
+                            initialScale={0.95}
+                            key={questionIndex}
+                            role="img"
+                            testID="quiz-clue">
+                            <FeedImage
+                                path={question.clue}
+                                placeholderSize={height / 2}
+                                style={[styles.portrait, {height, width: height}]}
+                                testID="quiz-portrait"
+                            />
+                        </EntranceView>
+                    )}
+                </FlexibleArea>
+            );
+        case 'name':
+            return (
+                <Text color="accent" style={styles.name} testID="quiz-clue" variant="heroName">
+                    {question.clue}
+                </Text>
+            );
+        case 'attributes':
+            return (
+                <FlexibleArea maxHeight={340} minHeight={240}>
+                    {(height) => <AttributesClue height={height} hero={getAnswerHero(question)} key={questionIndex} />}
+                </FlexibleArea>
+            );
+        default:
+            return (
+                <FlexibleArea maxHeight={280} minHeight={120}>
+                    {(height) => <PositionClue height={height} key={questionIndex} position={question.clue} />}
+                </FlexibleArea>
+            );
+    }
+}
+
+const styles = StyleSheet.create({
+    portrait: {borderRadius: RADIUS.sheet},
+    name: {paddingTop: SPACING.md, textAlign: 'center'},
+});

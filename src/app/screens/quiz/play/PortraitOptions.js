@@ -1,0 +1,68 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FeedImage} from '#app/components/feed/FeedImage.js';
+import {OPACITY, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {useTheme} from '#app/theme/ThemeProvider.js';
+import {getOptionStatus} from '#core/quiz/quizRound.js';
+import {FlexibleArea} from './FlexibleArea.js';
+import {OptionButton} from './OptionButton.js';
+import {OptionLabel} from './OptionLabel.js';
+
+/** The options as a square of four portraits. Their names appear only once the question has a response. */
+export function PortraitOptions({question, response, onAnswer}) {
+    const {colors} = useTheme();
+    const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+
+    function renderOption(hero, optionIndex, size) {
+        const status = getOptionStatus(question, response, optionIndex);
+
+        return (
+            <OptionButton
+                key={optionIndex}
+                label={status === 'open' ? `Portrait ${optionIndex + 1}` : hero.name}
+                onAnswer={onAnswer}
+                optionIndex={optionIndex}
+                status={status}
+                style={[styles.option, {height: size, width: size}]}>
+                <FeedImage
+                    key={hero.id}
+                    path={hero.portraitUrl}
+                    placeholderSize={size / 2}
+                    style={[styles.portrait, status === 'unselected' && styles.dimmed]}
+                    testID="quiz-portrait"
+                />
+                {status !== 'open' && (
+                    <View style={[styles.caption, {backgroundColor: colors.surface}]}>
+                        <OptionLabel name={hero.name} status={status} variant="number" />
+                    </View>
+                )}
+            </OptionButton>
+        );
+    }
+
+    return (
+        <FlexibleArea maxHeight={contentWidth} minHeight={200}>
+            {(height) => (
+                <View style={[styles.grid, {width: height}]}>
+                    {question.options.map((hero, optionIndex) => renderOption(hero, optionIndex, Math.floor((height - SPACING.sm) / 2)))}
+                </View>
+            )}
+        </FlexibleArea>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm},
+    option: {borderWidth: 2, overflow: 'hidden'},
+    portrait: {height: '100%', width: '100%'},
+    dimmed: {opacity: OPACITY.disabled},
+    caption: {
+        alignItems: 'center',
+        bottom: 0,
+        flexDirection: 'row',
+        left: 0,
+        paddingHorizontal: SPACING.sm,
+        paddingVertical: SPACING.xs,
+        position: 'absolute',
+        right: 0,
+    },
+});

@@ -1,0 +1,64 @@
+import Dices from 'lucide-react-native/icons/dices';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from '#app/components/controls/Button.js';
+import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
+import {ActionFooter} from '#app/components/layout/ActionFooter.js';
+import {ScrollContent} from '#app/components/layout/ScrollContent.js';
+import {Notice} from '#app/components/Notice.js';
+import {selectRandomTeam, toggleLock} from '#app/store/randomTeam/randomTeamSlice.js';
+import {changeTeamOptions, rerollTeams} from '#app/store/randomTeam/randomTeamThunks.js';
+import {SPACING} from '#app/theme/metrics.js';
+import {describeSlotConflict} from '#core/randomTeam/teamMessages.js';
+import {resolveTeam} from '#core/randomTeam/teams.js';
+import {TeamColumn} from './TeamColumn.js';
+import {TEAM_HEADINGS} from './teamHeadings.js';
+import {TeamOptionsForm} from './TeamOptionsForm.js';
+
+function describeTeam(team, teamIndex) {
+    return `${TEAM_HEADINGS[teamIndex].label}: ${team.map(({hero}) => hero.name).join(', ')}`;
+}
+
+export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
+    const dispatch = useDispatch();
+    const {options, storedTeams, failureMessage} = useSelector(selectRandomTeam);
+    const teams = storedTeams.slice(0, options.teamCount).map((storedTeam) => resolveTeam(storedTeam, heroes));
+
+    function rerollAndAnnounce() {
+        const newTeams = dispatch(rerollTeams({teams, heroes, options}));
+
+        if (newTeams !== null) {
+            AccessibilityInfo.announceForAccessibility(newTeams.map(describeTeam).join('. '));
+        }
+    }
+
+    return (
+        <>
+            <ScrollContent contentContainerStyle={styles.content} refreshControl={<FeedRefreshControl onRefresh={onRefresh} />} testID="random-team-list">
+                <TeamOptionsForm onChange={(changes) => dispatch(changeTeamOptions(changes, heroes))} options={options} />
+                <View style={styles.teams}>
+                    {teams.map((team, teamIndex) => (
+                        <TeamColumn
+                            getConflict={(slotIndex) => describeSlotConflict({teams, options}, teamIndex, slotIndex)}
+                            key={teamIndex}
+                            onOpenHero={onOpenHero}
+                            onToggleLock={(slotIndex) => dispatch(toggleLock({teamIndex, slotIndex}))}
+                            options={options}
+                            team={team}
+                            teamIndex={teamIndex}
+                        />
+                    ))}
+                </View>
+            </ScrollContent>
+            <ActionFooter>
+                {failureMessage !== null && <Notice isError message={failureMessage} testID="random-team-failure" title="No lineup fits" />}
+                <Button icon={Dices} label="Generate" onPress={rerollAndAnnounce} />
+            </ActionFooter>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {gap: SPACING.sm, paddingBottom: SPACING.xs},
+    teams: {flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs},
+});
