@@ -44,14 +44,10 @@ export async function launchFanArt(pieces) {
 export async function scrollPager(testId, pageOffset) {
     const pager = screen.getByTestId(testId);
     const {width, height} = Dimensions.get('window');
+    const contentSize = {width: pager.props.data.length * width, height};
 
-    await dispatchEvent(pager, 'scroll', {
-        nativeEvent: {
-            contentOffset: {x: pageOffset * width, y: 0},
-            contentSize: {width: pager.props.data.length * width, height},
-            layoutMeasurement: {width, height},
-        },
-    });
+    await dispatchEvent(pager, 'contentSizeChange', contentSize.width, contentSize.height);
+    await dispatchEvent(pager, 'scroll', {nativeEvent: {contentOffset: {x: pageOffset * width, y: 0}, contentSize, layoutMeasurement: {width, height}}});
     await advanceTime(LIST_RENDER_DELAY_MS);
 }
 

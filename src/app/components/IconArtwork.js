@@ -1,8 +1,8 @@
 import {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, Path, RadialGradient, Rect, Stop} from 'react-native-svg';
-import {useTheme} from '#app/theme/ThemeProvider.js';
 import {PALETTES} from '#app/theme/colors.js';
+import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Icon} from './Icon.js';
 
 const RAY_COUNT = 12;
@@ -32,8 +32,8 @@ export function IconArtwork({icon, color, iconSize, style}) {
             <Svg height="100%" preserveAspectRatio="xMidYMid slice" style={StyleSheet.absoluteFill} viewBox="-50 -50 100 100" width="100%">
                 <Defs>
                     <RadialGradient id={gradientId} r="60%">
-                        <Stop offset={0} stopColor={tint} stopOpacity={0.4} />
-                        <Stop offset={1} stopColor={tint} stopOpacity={0.08} />
+                        <Stop offset={0} stopColor={tint} stopOpacity={0.44} />
+                        <Stop offset={1} stopColor={tint} stopOpacity={0.18} />
                     </RadialGradient>
                 </Defs>
                 <Rect fill={`url(#${gradientId})`} height={100} width={100} x={-50} y={-50} />

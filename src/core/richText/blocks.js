@@ -7,7 +7,7 @@
  * @typedef {{type: 'code', text: string}} CodeBlock
  * @typedef {{type: 'image', path: string, description: string, size: {width: number, height: number} | null}} ImageBlock
  * @typedef {{type: 'table', rows: {isHeader: boolean, cells: Block[][]}[], columns: TableColumn[]}} TableBlock
- * @typedef {{minLength: number, maxLength: number}} TableColumn The character counts that a column needs with and without wrapping.
+ * @typedef {{minWidth: number, maxWidth: number}} TableColumn The widths, in em, that a column needs with and without wrapping.
  *
  * @typedef {ParagraphBlock | ListBlock | QuoteBlock | CodeBlock | ImageBlock | TableBlock | {type: 'rule'}} Block
  */

@@ -1,17 +1,33 @@
-const MIN_COLUMN_LENGTH = 3;
-const MAX_COLUMN_LENGTH = 24;
+import {calculateSum} from '../collections.js';
+
+// Widths are in em, and are rounded up from those of Inter SemiBold.
+const MIN_COLUMN_WIDTH = 2;
+const MAX_COLUMN_WIDTH = 14;
 const PREFERRED_MAX_LINE_COUNT = 3;
 
-function findMaxLength(sequences) {
-    return sequences.reduce((maxLength, sequence) => Math.max(maxLength, sequence.length), 0);
+function estimateCharacterWidth(character) {
+    if (" .,:;!'Iijl".includes(character)) {
+        return 0.33;
+    }
+
+    if ('MWmw@%'.includes(character) || character > '\u017f') {
+        return 1.05;
+    }
+
+    return character === character.toLowerCase() ? 0.67 : 0.78;
+}
+
+function findMaxWidth(texts) {
+    const widths = texts.map((text) => calculateSum([...text].map(estimateCharacterWidth)));
+
+    return widths.reduce((maxWidth, width) => Math.max(maxWidth, width), MIN_COLUMN_WIDTH);
 }
 
 function measureColumn(cellTexts) {
-    const maxLength = Math.max(findMaxLength(cellTexts), MIN_COLUMN_LENGTH);
-    const wordLength = findMaxLength(cellTexts.flatMap((text) => text.split(' ')));
-    const wrappedLength = Math.max(wordLength, Math.ceil(maxLength / PREFERRED_MAX_LINE_COUNT), MIN_COLUMN_LENGTH);
+    const maxWidth = findMaxWidth(cellTexts);
+    const wordWidth = findMaxWidth(cellTexts.flatMap((text) => text.split(' ')));
 
-    return {minLength: Math.min(wrappedLength, MAX_COLUMN_LENGTH), maxLength};
+    return {minWidth: Math.min(Math.max(wordWidth, maxWidth / PREFERRED_MAX_LINE_COUNT), MAX_COLUMN_WIDTH), maxWidth};
 }
 
 /**
@@ -21,5 +37,7 @@ function measureColumn(cellTexts) {
  * @returns {import('./blocks.js').TableColumn[]}
  */
 export function measureColumns(textRows) {
-    return Array.from({length: findMaxLength(textRows)}, (_, columnIndex) => measureColumn(textRows.map((texts) => texts[columnIndex] ?? '')));
+    const columnCount = textRows.reduce((count, texts) => Math.max(count, texts.length), 0);
+
+    return Array.from({length: columnCount}, (_, columnIndex) => measureColumn(textRows.map((texts) => texts[columnIndex] ?? '')));
 }

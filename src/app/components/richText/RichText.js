@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '#app/theme/metrics.js';
 import {Divider} from '../layout/Divider.js';
@@ -8,6 +8,9 @@ import {ListBlock} from './ListBlock.js';
 import {ParagraphBlock} from './ParagraphBlock.js';
 import {QuoteBlock} from './QuoteBlock.js';
 import {TableBlock} from './TableBlock.js';
+
+/** Enough to fill a screen. The other blocks of a long body render afterwards, so that it opens without a delay. */
+const INITIAL_BLOCK_COUNT = 20;
 
 const COMPONENT_BY_TYPE = {paragraph: ParagraphBlock, list: ListBlock, quote: QuoteBlock, code: CodeBlock, image: ImageBlock, table: TableBlock, rule: Divider};
 
@@ -22,9 +25,11 @@ function renderBlocks(blocks, textVariant = 'paragraph') {
 
 /** @param {{blocks: import('#core/richText/blocks.js').Block[]}} props */
 export const RichText = memo(function RichText({blocks}) {
+    const blockCount = useDeferredValue(blocks.length, Math.min(blocks.length, INITIAL_BLOCK_COUNT));
+
     return (
         <View style={styles.body} testID="rich-text">
-            {renderBlocks(blocks)}
+            {renderBlocks(blocks.slice(0, blockCount))}
         </View>
     );
 });

@@ -1,21 +1,16 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
-import {MAX_FONT_SCALE} from '#app/theme/typography.js';
+import {MAX_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
 import {Card} from '../layout/Card.js';
 
-/** Above the mean character width of the cell font, so that a word with wide letters still fits on one line. */
-const CHARACTER_WIDTH = 8.5;
-const CELL_PADDING = {left: SPACING.md, right: SPACING.xs};
+const CELL_PADDING = 6;
 
 /** A table that fills the width of the body, and scrolls sideways when its columns do not fit. */
 export function TableBlock({block, renderBlocks}) {
     const {colors} = useTheme();
-    const characterWidth = CHARACTER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const columnStyles = block.columns.map(({minLength, maxLength}) => ({
-        flexGrow: maxLength - minLength + 1,
-        width: minLength * characterWidth + CELL_PADDING.left + CELL_PADDING.right,
-    }));
+    const fontSize = TEXT_STYLES.detail.fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const columnStyles = block.columns.map(({minWidth, maxWidth}) => ({flexGrow: maxWidth - minWidth + 1, width: minWidth * fontSize + 2 * CELL_PADDING}));
 
     return (
         <Card isPadded={false}>
@@ -46,7 +41,7 @@ export function TableBlock({block, renderBlocks}) {
 
 const styles = StyleSheet.create({
     fill: {flexGrow: 1},
-    row: {flexDirection: 'row'},
+    row: {flexDirection: 'row', paddingHorizontal: CELL_PADDING},
     dividedRow: {borderTopWidth: 1},
-    cell: {gap: SPACING.xs, paddingLeft: CELL_PADDING.left, paddingRight: CELL_PADDING.right, paddingVertical: SPACING.sm},
+    cell: {gap: SPACING.xs, paddingHorizontal: CELL_PADDING, paddingVertical: SPACING.sm},
 });

@@ -4,10 +4,8 @@ import {FanArtScreen} from '#app/screens/fanArt/FanArtScreen.js';
 import {FanArtViewerScreen} from '#app/screens/fanArt/FanArtViewerScreen.js';
 import {NewsDetailScreen} from '#app/screens/news/detail/NewsDetailScreen.js';
 import {NewsScreen} from '#app/screens/news/NewsScreen.js';
+import {EDGE_BACK_GESTURE_OPTIONS} from '../routeOptions.js';
 import {useOpenHero} from '../useOpenHero.js';
-
-/** From iOS 26, a rightward swipe anywhere goes back. Limiting that gesture to the screen edge lets the same swipe show the previous image. */
-const PAGER_SCREEN_OPTIONS = {fullScreenGestureEnabled: false};
 
 function NewsRoute({navigation}) {
     const openPost = useCallback((postId) => navigation.navigate('NewsDetail', {postId}), [navigation]);
@@ -31,7 +29,7 @@ function FanArtViewerRoute({navigation, route}) {
 
 export const newsRoutes = [
     {name: 'News', component: NewsRoute, tabIcon: Newspaper},
-    {name: 'NewsDetail', component: NewsDetailRoute, options: PAGER_SCREEN_OPTIONS},
+    {name: 'NewsDetail', component: NewsDetailRoute, options: EDGE_BACK_GESTURE_OPTIONS},
     {name: 'FanArt', component: FanArtRoute},
-    {name: 'FanArtViewer', component: FanArtViewerRoute, options: {...PAGER_SCREEN_OPTIONS, animation: 'fade', animationDuration: 200}},
+    {name: 'FanArtViewer', component: FanArtViewerRoute, options: {...EDGE_BACK_GESTURE_OPTIONS, animation: 'fade', animationDuration: 200}},
 ];

@@ -8,7 +8,7 @@ import {SPACING} from '#app/theme/metrics.js';
 
 /** An illustrated menu entry. Several of them share a row equally. */
 export function FeatureCard({label, description, icon, color, ...touchableProps}) {
-    const artworkHeight = useIsCompact() ? 72 : 116;
+    const artworkHeight = useIsCompact() ? 72 : 128;
 
     return (
         <Touchable accessibilityHint={description} aria-label={label} style={styles.target} {...touchableProps}>

@@ -29,7 +29,7 @@ export function MoreScreen({onOpenRoute}) {
                 <View style={styles.row}>
                     <FeatureCard
                         color="positive"
-                        description="Roll five heroes, or a full 5v5"
+                        description="Roll one team of five, or both sides"
                         icon={Dices}
                         label="Random Team"
                         {...createLinkProps('RandomTeam')}

@@ -23,7 +23,7 @@ export function EmptyNews({feed, category, onShowAll}) {
             icon={CATEGORY_ARTWORK[category].icon}
             message="Check back later, or see what else is new."
             onAction={onShowAll}
-            title={`No ${CATEGORY_LABELS[category]} posts yet`}
+            title={`Nothing in ${CATEGORY_LABELS[category]} yet`}
         />
     );
 }
