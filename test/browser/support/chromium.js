@@ -12,5 +12,5 @@ export function getChromiumLaunchOptions() {
         process.exit(1);
     }
 
-    return {executablePath, args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic']};
+    return {executablePath, args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic', '--disable-gpu']};
 }
