@@ -1,3 +1,4 @@
+import {memoizeByObject} from '../collections.js';
 import {ABILITY_KEYS} from '../feed/enums.js';
 import {OPTION_COUNT} from './quizRules.js';
 
@@ -12,13 +13,15 @@ import {OPTION_COUNT} from './quizRules.js';
  */
 
 const UNAVAILABLE_REASONS = {
-    portrait: 'Needs four heroes with a portrait of their own',
-    name: 'Needs four heroes with a portrait of their own',
+    portrait: 'Needs four different hero portraits',
+    name: 'Needs four different hero portraits',
     role: 'Needs more heroes with different roles',
     lane: 'Needs more heroes in different lanes',
     attributes: 'Needs more heroes with different ability scores',
 };
 const NOT_DOWNLOADED_REASON = 'Connect to download the portraits';
+
+const serializeScores = memoizeByObject((scores) => ABILITY_KEYS.map((abilityKey) => scores[abilityKey]).join());
 
 function isPortraitRequired(mode) {
     return mode === 'portrait' || mode === 'name';
@@ -36,7 +39,7 @@ export function listClues(mode, hero) {
         case 'lane':
             return hero.lanes;
         default:
-            return [ABILITY_KEYS.map((abilityKey) => hero.scores[abilityKey]).join()];
+            return [serializeScores(hero.scores)];
     }
 }
 

@@ -6,7 +6,7 @@ import {tintColor} from '#app/theme/colors.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 
-export function EmptySlot({lane, layout: {portraitSize, padding, minHeight}, testID}) {
+export function EmptySlot({lane, layout: {isNarrow, portraitSize, padding, minHeight}, testID}) {
     const {colors} = useTheme();
 
     return (
@@ -16,7 +16,7 @@ export function EmptySlot({lane, layout: {portraitSize, padding, minHeight}, tes
             </View>
             <View style={styles.text}>
                 {lane !== null && (
-                    <Text color="textSecondary" variant="sectionLabel">
+                    <Text color="textSecondary" variant={isNarrow ? 'caption' : 'sectionLabel'}>
                         {lane}
                     </Text>
                 )}

@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {EntranceView} from '#app/components/EntranceView.js';
 import {FeedImage} from '#app/components/feed/FeedImage.js';
+import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
-import {RADIUS, SPACING} from '#app/theme/metrics.js';
+import {RADIUS} from '#app/theme/metrics.js';
 import {getAnswerHero} from '#core/quiz/questions.js';
 import {AttributesClue} from './AttributesClue.js';
 import {FlexibleArea} from './FlexibleArea.js';
@@ -33,13 +34,15 @@ export function Clue({mode, question, questionIndex}) {
             );
         case 'name':
             return (
-                <Text color="accent" style={styles.name} testID="quiz-clue" variant="heroName">
-                    {question.clue}
-                </Text>
+                <Card style={styles.nameCard} testID="quiz-clue">
+                    <Text color="accent" style={styles.name} variant="tabTitle">
+                        {question.clue}
+                    </Text>
+                </Card>
             );
         case 'attributes':
             return (
-                <FlexibleArea maxHeight={340} minHeight={240}>
+                <FlexibleArea maxHeight={440} minHeight={240}>
                     {(height) => <AttributesClue height={height} hero={getAnswerHero(question)} key={questionIndex} />}
                 </FlexibleArea>
             );
@@ -54,5 +57,6 @@ export function Clue({mode, question, questionIndex}) {
 
 const styles = StyleSheet.create({
     portrait: {borderRadius: RADIUS.sheet},
-    name: {paddingTop: SPACING.md, textAlign: 'center'},
+    nameCard: {borderRadius: RADIUS.sheet, flexGrow: 1, justifyContent: 'center'},
+    name: {textAlign: 'center'},
 });

@@ -1,14 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {getOptionStatus} from '#core/quiz/quizRound.js';
 import {OptionButton} from './OptionButton.js';
 import {OptionLabel} from './OptionLabel.js';
 
-/** The options as names, in four rows or, with `isGrid`, in two columns. */
-export function NameOptions({question, response, hasPortraits, isGrid, onAnswer}) {
+/** The options as names, in four rows or, to leave room for the ability chart, in two columns. */
+export function NameOptions({mode, question, response, onAnswer}) {
+    const isCompact = useIsCompact();
     const minHeight = useIsShortWindow() ? 48 : 56;
+    const isGrid = mode === 'attributes';
+    const hasPortraits = isGrid ? !isCompact : mode !== 'portrait';
 
     return (
         <View style={[styles.options, isGrid && styles.grid]}>
@@ -37,5 +41,5 @@ const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap'},
     option: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md},
     optionWithPortrait: {paddingLeft: SPACING.sm},
-    gridOption: {flexBasis: '40%', flexGrow: 1, gap: 0, paddingLeft: SPACING.md, paddingRight: SPACING.sm},
+    gridOption: {flexBasis: '40%', flexGrow: 1, gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.sm},
 });

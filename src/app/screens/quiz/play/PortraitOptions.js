@@ -3,16 +3,19 @@ import {FeedImage} from '#app/components/feed/FeedImage.js';
 import {OPACITY, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {getOptionStatus} from '#core/quiz/quizRound.js';
-import {FlexibleArea} from './FlexibleArea.js';
 import {OptionButton} from './OptionButton.js';
 import {OptionLabel} from './OptionLabel.js';
+
+const MAX_HEIGHT_FRACTION = 0.52;
 
 /** The options as a square of four portraits. Their names appear only once the question has a response. */
 export function PortraitOptions({question, response, onAnswer}) {
     const {colors} = useTheme();
-    const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+    const {width, height} = useWindowDimensions();
+    const gridSize = Math.min(width - 2 * SCREEN_MARGIN, height * MAX_HEIGHT_FRACTION);
+    const size = Math.floor((gridSize - SPACING.sm) / 2);
 
-    function renderOption(hero, optionIndex, size) {
+    function renderOption(hero, optionIndex) {
         const status = getOptionStatus(question, response, optionIndex);
 
         return (
@@ -39,19 +42,11 @@ export function PortraitOptions({question, response, onAnswer}) {
         );
     }
 
-    return (
-        <FlexibleArea maxHeight={contentWidth} minHeight={200}>
-            {(height) => (
-                <View style={[styles.grid, {width: height}]}>
-                    {question.options.map((hero, optionIndex) => renderOption(hero, optionIndex, Math.floor((height - SPACING.sm) / 2)))}
-                </View>
-            )}
-        </FlexibleArea>
-    );
+    return <View style={[styles.grid, {width: gridSize}]}>{question.options.map(renderOption)}</View>;
 }
 
 const styles = StyleSheet.create({
-    grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm},
+    grid: {alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm},
     option: {borderWidth: 2, overflow: 'hidden'},
     portrait: {height: '100%', width: '100%'},
     dimmed: {opacity: OPACITY.disabled},

@@ -13,7 +13,6 @@ import {StatusRing} from './StatusRing.js';
 /** In a short window, the timer shares a row with the prompt, which leaves the clue its space. */
 export function QuestionView({mode, question, questionIndex, response, onAnswer}) {
     const isShortWindow = useIsShortWindow();
-    const isGrid = isShortWindow && mode === 'attributes';
     const optionProps = {question, response, onAnswer};
 
     return (
@@ -34,11 +33,7 @@ export function QuestionView({mode, question, questionIndex, response, onAnswer}
                 </Text>
                 {isShortWindow && <StatusRing response={response} size={48} />}
             </View>
-            {mode === 'name' ? (
-                <PortraitOptions {...optionProps} />
-            ) : (
-                <NameOptions hasPortraits={mode !== 'portrait' && !isGrid} isGrid={isGrid} {...optionProps} />
-            )}
+            {mode === 'name' ? <PortraitOptions {...optionProps} /> : <NameOptions mode={mode} {...optionProps} />}
         </ScrollContent>
     );
 }

@@ -36,7 +36,7 @@ export function QuizResultScreen({onClose, onOpenHero, onReplay}) {
         <Screen testID="quiz-result-screen">
             <StackHeader onClose={onClose} title="Quiz Result" />
             <ScrollContent>
-                {saveFailure !== null && <Notice isError message={getSaveFailureMessage(quizScoresRecord, saveFailure)} title="This score isn’t saved" />}
+                {saveFailure !== null && <Notice isError message={getSaveFailureMessage(quizScoresRecord, saveFailure)} title="Best score not updated" />}
                 {saveFailure === 'writeFailed' && <Button label="Save again" onPress={() => dispatch(saveQuizScore())} variant="secondary" />}
                 <ScoreCard result={result} />
                 {missedQuestions.length > 0 && (

@@ -1,0 +1,31 @@
+import {screen} from '@testing-library/react-native';
+import {FEEDBACK_DURATIONS_MS} from '#core/quiz/quizRules.js';
+import {quizScoresRecord} from '#core/quiz/quizScoresRecord.js';
+import {advanceTime, finishPrefetch, launchApp, setOffline} from '#test/support/appDriver.js';
+import {launchGame, startQuiz} from '#test/support/gamesDriver.js';
+import {createTestDevice} from '#test/support/testDevice.js';
+
+test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banner and a quiz uses cached portraits', async () => {
+    const device = await launchApp();
+
+    await finishPrefetch();
+    await setOffline(device, true);
+    await launchGame('QuizSetup', device);
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+
+    await startQuiz('Portrait');
+    expect(screen.getByTestId('quiz-portrait').props.source.uri).toMatch(/^file:/);
+});
+
+test('acceptance check 11: an unanswered 10-question Portrait quiz scores 0/10 and leaves the best score unchanged', async () => {
+    const device = createTestDevice();
+
+    await device.seedRecord(quizScoresRecord, [{mode: 'portrait', length: 10, best: 6, lastPlayed: '2027-01-08T12:00:00.000Z'}]);
+    await launchGame('QuizSetup', device);
+    await startQuiz('Portrait');
+    await advanceTime(10 * (20_000 + FEEDBACK_DURATIONS_MS.timeout));
+
+    expect(screen.getByTestId('quiz-score')).toHaveTextContent('0/10');
+    expect(screen.getByLabelText('Best score: 6/10')).toBeOnTheScreen();
+    expect(await device.readRecord(quizScoresRecord)).toMatchObject([{mode: 'portrait', length: 10, best: 6}]);
+});

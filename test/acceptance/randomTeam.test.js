@@ -1,0 +1,29 @@
+import {screen} from '@testing-library/react-native';
+import {LANES} from '#core/feed/enums.js';
+import {finishPrefetch, launchApp, pressButton, pressByRole, pressElement, setOffline} from '#test/support/appDriver.js';
+import {getLockCheckbox, launchGame, listTeamHeroes} from '#test/support/gamesDriver.js';
+
+test('acceptance check 10: after an offline relaunch, Random Team shows the banner and draws from the cached roster', async () => {
+    const device = await launchApp();
+
+    await finishPrefetch();
+    await setOffline(device, true);
+    await launchGame('RandomTeam', device);
+    await pressButton('Generate');
+
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+    expect(listTeamHeroes()).toHaveLength(5);
+});
+
+test('acceptance check 12: with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async () => {
+    await launchGame('RandomTeam');
+    await pressByRole('switch', 'One per lane');
+    await pressButton('Generate');
+    const previousHeroes = listTeamHeroes();
+
+    await pressElement(getLockCheckbox(previousHeroes[2]));
+    await pressButton('Generate');
+
+    expect(listTeamHeroes().map((hero) => previousHeroes.indexOf(hero))).toEqual([-1, -1, 2, -1, -1]);
+    expect(listTeamHeroes().flatMap((hero) => hero.lanes)).toEqual(LANES);
+});
