@@ -2,8 +2,10 @@ import {screen} from '@testing-library/react-native';
 import {Image, Linking} from 'react-native';
 import {listVariantKeys, REGIONS_KEY, STATIC_KEYS} from '#core/feed/feedKeys.js';
 import {IMAGE_PATH_PATTERN} from '#core/feed/mediaPaths.js';
+import {FEEDBACK_DURATIONS_MS, QUIZ_LENGTHS} from '#core/quiz/quizRules.js';
+import {quizScoresRecord} from '#core/quiz/quizScoresRecord.js';
 import {FAKE_FEED_URL} from '#test/fakes/feedServer.js';
-import {enterText, finishPrefetch, pressButton, pressByRole, pressByTestId, setAppState} from '#test/support/appDriver.js';
+import {advanceTime, enterText, finishPrefetch, pressButton, pressByRole, pressByTestId, setAppState} from '#test/support/appDriver.js';
 import {createMatch} from '#test/support/factories.js';
 import {createDeviceWithMatches, importBackupText, launchAtRoute, logMatch, swipeRowOpen} from '#test/support/matchLogDriver.js';
 
@@ -32,6 +34,23 @@ async function exerciseSettings(device) {
     await pressByTestId('download-everything-button');
 }
 
+async function exerciseQuiz(device) {
+    await launchAtRoute('QuizSetup', device);
+    await pressButton('Start quiz');
+
+    for (let questionIndex = 0; questionIndex < QUIZ_LENGTHS[0]; questionIndex++) {
+        await pressByTestId('quiz-option-0');
+        await advanceTime(FEEDBACK_DURATIONS_MS.wrong);
+    }
+
+    expect(await device.readRecord(quizScoresRecord)).toHaveLength(1);
+}
+
+async function exerciseRandomTeam(device) {
+    await launchAtRoute('RandomTeam', device);
+    await pressButton('Generate');
+}
+
 /** Makes the app revalidate the whole feed while it holds the player's data. */
 async function resumeWithStaleCache() {
     await finishPrefetch();
@@ -44,6 +63,8 @@ async function resumeWithStaleCache() {
 describe.each([
     ['the match log', exerciseMatchLog],
     ['Settings and backups', exerciseSettings],
+    ['a quiz', exerciseQuiz],
+    ['Random Team', exerciseRandomTeam],
 ])('while the player uses %s', (_, exerciseFeature) => {
     let device;
 

@@ -1,3 +1,4 @@
+import {QUESTION_DURATION_MS} from '#core/quiz/quizRules.js';
 import {createMatch} from '#test/support/factories.js';
 import {listPrefetchedResources} from './support/feedResources.js';
 import {expect, test} from './support/fixtures.js';
@@ -43,9 +44,28 @@ async function exerciseSettings(page) {
     await expect(page.getByText('Already up to date')).toBeVisible();
 }
 
+async function exerciseQuiz(page) {
+    await openMoreRoute(page, 'QuizSetup');
+    await page.getByRole('button', {name: 'Start quiz'}).click();
+    await page.getByTestId('quiz-option-0').click();
+
+    // The remaining questions time out.
+    while (!(await page.getByTestId('quiz-result-screen').isVisible())) {
+        await page.clock.fastForward(QUESTION_DURATION_MS);
+    }
+}
+
+async function exerciseRandomTeam(page) {
+    await openMoreRoute(page, 'RandomTeam');
+    await page.getByRole('button', {name: 'Generate'}).click();
+    await expect(page.getByTestId('random-hero-name')).toHaveCount(5);
+}
+
 const FEATURES = [
     ['the match log', exerciseMatchLog],
     ['Settings and backups', exerciseSettings],
+    ['a quiz', exerciseQuiz],
+    ['Random Team', exerciseRandomTeam],
 ];
 
 for (const [featureName, exerciseFeature] of FEATURES) {
@@ -54,6 +74,7 @@ for (const [featureName, exerciseFeature] of FEATURES) {
         await app.seedRecords(createMatchRecords([createMatch()]));
         await page.goto('about:blank');
         const requests = recordTraffic(page, baseURL);
+        await page.clock.install();
         await app.launch();
 
         await exerciseFeature(page);

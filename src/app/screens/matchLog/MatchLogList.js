@@ -12,16 +12,18 @@ import {RowMenu} from './RowMenu.js';
  */
 export function MatchLogList({items, createRow, heroesById, header, onPressRow, onEditRow}) {
     const [openRowId, setOpenRowId] = useState(null);
-    const [isSwiping, setIsSwiping] = useState(false);
+    const [draggedRowId, setDraggedRowId] = useState(null);
     const [lastAction, setLastAction] = useState(null);
+    // A row that is deleted during its drag never reports the end of the swipe.
+    const isSwiping = draggedRowId !== null && items.some((item) => item.id === draggedRowId);
 
     const startSwipe = useCallback((rowId) => {
-        setIsSwiping(true);
+        setDraggedRowId(rowId);
         setOpenRowId((currentRowId) => (currentRowId === rowId ? rowId : null));
     }, []);
 
     const endSwipe = useCallback((rowId, isOpen) => {
-        setIsSwiping(false);
+        setDraggedRowId(null);
         setOpenRowId(isOpen ? rowId : null);
     }, []);
 

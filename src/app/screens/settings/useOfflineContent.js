@@ -6,19 +6,24 @@ import {clearCache} from '#app/store/feed/feedThunks.js';
 import {prefetchContent} from '#app/store/feed/prefetchContent.js';
 import {calculateSum} from '#core/collections.js';
 
-/** Returns the bytes of the cached feed and images, or null while unknown. Measures again each time `isChanging` becomes false. */
-function useCacheSize(isChanging) {
+const MEASURE_INTERVAL_MS = 3000;
+
+/** Returns the bytes of the cached feed and images, or null while unknown. Measures when `runningTask` changes, and periodically for the background prefetch. */
+function useCacheSize(runningTask) {
     const {cacheStorage, mediaCache} = useServices();
     const [cacheSize, setCacheSize] = useState(null);
 
     useEffect(() => {
-        if (!isChanging) {
-            Promise.all([cacheStorage.getSize(), mediaCache.getSize()]).then(
-                (sizes) => setCacheSize(calculateSum(sizes)),
-                () => setCacheSize(null),
-            );
+        async function measureCache() {
+            setCacheSize(await Promise.all([cacheStorage.getSize(), mediaCache.getSize()]).then(calculateSum, () => null));
         }
-    }, [cacheStorage, isChanging, mediaCache]);
+
+        const timer = setInterval(measureCache, MEASURE_INTERVAL_MS);
+
+        measureCache();
+
+        return () => clearInterval(timer);
+    }, [cacheStorage, mediaCache, runningTask]);
 
     return cacheSize;
 }
@@ -29,7 +34,7 @@ export function useOfflineContent() {
     const showToast = useToast();
     const [runningTask, setRunningTask] = useState(null);
     const [downloadPercent, setDownloadPercent] = useState(0);
-    const cacheSize = useCacheSize(runningTask !== null);
+    const cacheSize = useCacheSize(runningTask);
 
     async function downloadContent() {
         const onProgress = ({completedCount, totalCount}) => setDownloadPercent(Math.floor((completedCount * 100) / totalCount));

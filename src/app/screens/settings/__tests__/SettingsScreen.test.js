@@ -43,6 +43,16 @@ test.each([
     expect(formatByteCount(byteCount)).toBe(expectedText);
 });
 
+test('the cache size follows the background prefetch', async () => {
+    const {cacheStorage, mediaCache} = (await launchAtRoute('Settings')).services;
+
+    await finishPrefetch();
+    await advanceTime(3000);
+
+    const expectedSize = formatByteCount((await cacheStorage.getSize()) + (await mediaCache.getSize()));
+    expect(screen.getByTestId('cache-size')).toHaveTextContent(`Cache size: ${expectedSize}`);
+});
+
 describe('Download everything for offline', () => {
     test('includes fan art on a metered connection', async () => {
         const device = createTestDevice();
