@@ -1,10 +1,8 @@
 import {useCallback, useState} from 'react';
-import {Button} from '#app/components/controls/Button.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {HeroGridSkeleton} from '#app/components/heroes/HeroGridSkeleton.js';
 import {Screen} from '#app/components/layout/Screen.js';
-import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {useFeed} from '#app/hooks/useFeed.js';
 import {useRecord} from '#app/hooks/useRecord.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
@@ -13,6 +11,7 @@ import {useDraftData} from '../draft/useDraftData.js';
 import {useLineupEditor} from '../draft/useLineupEditor.js';
 import {PickerFooter} from './PickerFooter.js';
 import {PickerGrid} from './PickerGrid.js';
+import {PickerHeader} from './PickerHeader.js';
 import {PickerSlots} from './PickerSlots.js';
 import {SideSelector} from './SideSelector.js';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible.js';
@@ -51,9 +50,7 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
 
     return (
         <Screen isTab testID="hero-picker-screen">
-            <StackHeader onClose={onClose} title={replacedHero ? 'Replace hero' : 'Pick heroes'}>
-                <Button isCompact label="Done" onPress={onClose} />
-            </StackHeader>
+            <PickerHeader isReplacing={replacedHero !== undefined} onClose={onClose} />
             {!isKeyboardVisible && <LastUpdatedBanner feed={feed} />}
             <SideSelector onChange={(value) => setTarget({side: value})} side={side} teams={teams} />
             {!isKeyboardVisible && <PickerSlots onRemove={editor.removeHero} replacedHero={replacedHero} side={side} team={teams[side]} />}

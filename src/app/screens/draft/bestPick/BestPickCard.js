@@ -47,7 +47,7 @@ export function BestPickCard({input, onOpenAnalysis, ...panelProps}) {
 }
 
 const styles = StyleSheet.create({
-    card: {paddingBottom: SPACING.xs, paddingHorizontal: SPACING.md},
+    card: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs},
     // The negative margin lets the touch target extend beyond the header row.
     button: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xxs, marginVertical: -SPACING.xs, minHeight: TOUCH_TARGET},
 });
