@@ -51,7 +51,7 @@
  * @property {string[]} heroIds The heroes that have at least one pair; empty when the rank and period have no data.
  * @property {(number | null)[][]} counter `counter[row][column]` is the fixed-point score of `heroIds[row]` against `heroIds[column]`.
  * @property {(number | null)[][]} synergy
- * @property {{counter: number[], synergy: number[]}} lowSampleIndexes `row * heroIds.length + column` of each pair under 100 matches.
+ * @property {{counter: number[], synergy: number[]}} lowSampleIndexes `row * heroIds.length + column` of each pair under 100 matches, ascending.
  * @property {boolean} hasMatchCounts False when no pair has a match count.
  */
 
