@@ -3,7 +3,7 @@ import {Linking} from 'react-native';
 import {FONTS} from '#app/theme/typography.js';
 import {NEWS_KEY} from '#core/feed/feedKeys.js';
 import {RICH_TEXT_TAGS} from '#core/feed/richText.js';
-import {pressAndroidBack, pressButton, pressByRole, pressByTestId, pressElement} from '#test/support/appDriver.js';
+import {dispatchEvent, pressAndroidBack, pressButton, pressByRole, pressByTestId, pressElement} from '#test/support/appDriver.js';
 import {createImagePath, createNewsPost} from '#test/support/factories.js';
 import {launchNews, launchPost, publishBody, scrollPager} from '#test/support/newsDriver.js';
 
@@ -61,6 +61,17 @@ describe('body', () => {
         await launchPost({body: `${'<p>Change</p>'.repeat(100)}<p>Last change</p>`});
 
         expect(screen.getByText('Last change')).toBeOnTheScreen();
+    });
+
+    test.each([
+        [2, 0],
+        [9, 1],
+    ])('a table of %i columns has %i swipe hints', async (columnCount, expectedHintCount) => {
+        await launchPost({body: `<table><tr>${'<td>Towers</td>'.repeat(columnCount)}</tr></table>`});
+
+        await dispatchEvent(screen.getByTestId('rich-text-table'), 'layout', {nativeEvent: {layout: {width: 358}}});
+
+        expect(screen.queryAllByText(/^Swipe the table/)).toHaveLength(expectedHintCount);
     });
 
     test('emphasis selects a font file', async () => {
