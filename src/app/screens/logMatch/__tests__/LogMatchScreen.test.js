@@ -1,8 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {draftRecord} from '#core/draft/draftRecord.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
-import {advanceTime, dispatchEvent, enterText, pressAndroidBack, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
+import {advanceTime, dispatchEvent, enterText, launchApp, pressAndroidBack, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
 import {createMatch} from '#test/support/factories.js';
 import {createDeviceWithMatches, fillNewMatch, launchAtRoute, logMatch, selectMatchDate} from '#test/support/matchLogDriver.js';
+import {createTestDevice} from '#test/support/testDevice.js';
 
 let device;
 
@@ -126,4 +128,31 @@ test.each([
 
     expect(screen.getByText('9 / 2 / 7')).toBeOnTheScreen();
     expect(await device.readRecord(matchLogRecord)).toEqual([{...match, kills: 9, updatedAt: new Date().toISOString()}]);
+});
+
+describe('opened from the draft while the log is unreadable', () => {
+    beforeEach(async () => {
+        device = createTestDevice();
+        device.services.recordStorage.textByKey.set(matchLogRecord.key, '{');
+        await device.seedRecord(draftRecord, {...draftRecord.defaultValue, lineup: {ally: ['aldric'], enemy: [], ban: []}});
+        await launchApp(device);
+        await pressByTestId('tab-draft');
+        await pressByTestId('draft-slot-ally-0');
+        await pressButton(/^Log .*match/i);
+    });
+
+    test('reports the problem before anything is typed', () => {
+        expect(screen.getByText('Your match log can’t be opened')).toBeOnTheScreen();
+    });
+
+    test('Save keeps the input and says that it was not saved', async () => {
+        await enterText('kills-input', '5');
+        await enterText('deaths-input', '2');
+        await enterText('assists-input', '7');
+
+        await pressButton('Save');
+
+        expect(screen.getByTestId('save-failure')).toHaveTextContent(/isn’t saved yet/);
+        expect(screen.getByTestId('kills-input')).toHaveDisplayValue('5');
+    });
 });
