@@ -60,6 +60,22 @@ describe('meta tables', () => {
         expect(await buildErrorReport(createFiles({rates: '48%,0.25,0'}))).toContain('meta.csv:2: pickRate is ambiguous: 0.25 has no unit');
     });
 
+    test('a win rate written as a fraction does not give a unit to a rate beside a percentage', async () => {
+        expect(await buildErrorReport(createFiles({rates: '0.48,2.3%,0.4'}))).toContain('meta.csv:2: banRate is ambiguous: 0.4 has no unit');
+    });
+
+    test('a rate without a unit or a win rate is an error in a file of percentages', async () => {
+        const report = await buildErrorReport(createFiles({rates: '48%,1%,2%'}, {heroId: 'tey-run', rates: '-,0,0.4'}));
+
+        expect(report).toContain('meta.csv:3: banRate is ambiguous: 0.4 has no unit, but other rows hold percentages');
+    });
+
+    test('a row of three fractions is accepted in a file of percentages', async () => {
+        const files = createFiles({rates: '48%,1%,2%'}, {heroId: 'tey-run', rates: '0.5,0.01,0.4'});
+
+        expect(await buildFeedBody(files, META_KEY)).toMatchObject([{banRate: 0.02}, {banRate: 0.4}]);
+    });
+
     test('a fraction under a percent header is an error', async () => {
         const report = await buildErrorReport({'meta.csv': [META_HEADER.replaceAll('Rate', 'Rate %'), createRow()]});
 
@@ -95,6 +111,24 @@ describe('matchup tables', () => {
         ['orsk,tey-run,counter,All,7,1.43,', 'score must be between -1 and 1, received 1.43'],
     ])('refuses %s', async (row, expectedMessage) => {
         expect(await buildErrorReport(createFiles(row))).toContain(`matchups.csv:2: ${expectedMessage}`);
+    });
+
+    test('scores with and without a percent sign in one file are an error', async () => {
+        const report = await buildErrorReport(createFiles('orsk,tey-run,counter,All,7,2.11%,', 'orsk,vael-is,counter,All,7,0.87,'));
+
+        expect(report).toContain('matchups.csv:3: score is ambiguous: the file has both 2.11% and 0.87');
+    });
+
+    test('a score of 0 needs no unit', async () => {
+        const files = createFiles('orsk,tey-run,counter,All,7,0,', 'orsk,vael-is,counter,All,7,2%,');
+
+        expect(await buildFeedBody(files, MATCHUPS_KEY)).toMatchObject([{score: 0}, {score: 0.02}]);
+    });
+
+    test('each file has its own score unit', async () => {
+        const files = {...createFiles('orsk,tey-run,counter,All,7,2%,'), 'matchups-2.csv': [MATCHUP_HEADER, 'orsk,vael-is,counter,All,7,0.01,']};
+
+        expect(await buildFeedBody(files, MATCHUPS_KEY)).toMatchObject([{score: 0.02}, {score: 0.01}]);
     });
 
     test('a repeated pair is an error', async () => {

@@ -41,14 +41,27 @@ function lacksUnit(rate) {
     return rate !== null && !rate.hasUnit && rate.fraction !== 0;
 }
 
-/** Reports a rate such as 0.25 beside a win rate of 48%: it can mean 25% or 0.25%. A win rate written as a fraction settles the unit. */
-export function checkRateUnits(source, {file, line, values}, unitAdvice) {
-    if (lacksUnit(values.winRate) || !RATE_KEYS.some((key) => values[key]?.hasUnit)) {
-        return;
-    }
+function hasPercentage({values}) {
+    return RATE_KEYS.some((key) => values[key]?.hasUnit);
+}
 
-    for (const field of RATE_KEYS.filter((key) => lacksUnit(values[key]))) {
-        const advice = `If the column holds percentages, ${unitAdvice}; otherwise write all three rates as fractions`;
-        source.addError({file, line, field}, `is ambiguous: ${values[field].fraction} has no unit, but another rate in the row is a percentage. ${advice}`);
+function reportRatesWithoutUnit(source, {file, line, values}, cause, unitAdvice) {
+    const advice = `If the column holds percentages, ${unitAdvice}; otherwise write all three rates as fractions`;
+
+    for (const field of ['pickRate', 'banRate'].filter((key) => lacksUnit(values[key]))) {
+        source.addError({file, line, field}, `is ambiguous: ${values[field].fraction} has no unit, but ${cause}. ${advice}`);
+    }
+}
+
+/** Reports a pick or ban rate such as 0.25 among percentages: it can mean 25% or 0.25%. A win rate such as 0.48 can only be a fraction. */
+export function checkRateUnits(source, rows, unitAdvice) {
+    const filesWithPercentages = new Set(rows.filter(hasPercentage).map((row) => row.file));
+
+    for (const row of rows) {
+        if (hasPercentage(row)) {
+            reportRatesWithoutUnit(source, row, 'another rate in the row is a percentage', unitAdvice);
+        } else if (filesWithPercentages.has(row.file) && !lacksUnit(row.values.winRate)) {
+            reportRatesWithoutUnit(source, row, 'other rows hold percentages', unitAdvice);
+        }
     }
 }

@@ -4,7 +4,7 @@ import {compareStrings, groupElements} from '../collections.js';
 import {readTables} from '../tables/readTable.js';
 import {InvalidValue, rejectText} from '../values/invalidValue.js';
 import {createEnumParser} from '../values/names.js';
-import {createFractionParser, parseCount} from '../values/numbers.js';
+import {createFractionParser, isPercentage, parseCount} from '../values/numbers.js';
 import {HERO_COLUMN_ALIASES, MATCHES_FIELD, RANK_FIELD, UNIT_ADVICE} from './statisticsFields.js';
 import {sortUniqueRows} from '../uniqueRows.js';
 
@@ -17,11 +17,30 @@ const MATCHUP_KEY = {
 
 const parseSignedFraction = createFractionParser(-1, UNIT_ADVICE);
 
-/** Rounds the score to the precision of the matrix, so that both forms of /matchups agree. */
-function parseScore(text, format) {
-    const score = parseSignedFraction(text, format);
+/** Returns the ValueParser for the scores of one file. They must share a unit, because 0.87 beside 2.11% can mean 87% or 0.87%. */
+function createScoreParser() {
+    let firstNonZeroText;
 
-    return score instanceof InvalidValue ? score : convertToFixedPoint(score) / FIXED_POINT_SCALE;
+    return (text, format) => {
+        const score = parseSignedFraction(text, format);
+
+        if (score instanceof InvalidValue) {
+            return score;
+        }
+
+        if (score !== 0) {
+            firstNonZeroText ??= text;
+
+            if (isPercentage(text, format) !== isPercentage(firstNonZeroText, format)) {
+                return new InvalidValue(
+                    `is ambiguous: the file has both ${firstNonZeroText} and ${text}. Write every score with %, or every score as a fraction`,
+                );
+            }
+        }
+
+        // At the precision of the matrix, both forms of /matchups agree.
+        return convertToFixedPoint(score) / FIXED_POINT_SCALE;
+    };
 }
 
 function parsePeriodDays(text, format) {
@@ -30,18 +49,29 @@ function parsePeriodDays(text, format) {
     return PERIOD_DAYS.includes(periodDays) ? periodDays : rejectText(text, `must be one of ${PERIOD_DAYS.join(', ')}`);
 }
 
-/** Returns a list of MatchupStat records for each rank and period, sorted by pair and relation. */
-export async function readMatchups(source, files, {parseHeroId}) {
+async function readValidRows(source, file, parseHeroId) {
     const fields = {
         heroId: {parse: parseHeroId, aliases: HERO_COLUMN_ALIASES},
         otherHeroId: {parse: parseHeroId, aliases: ['otherHero', 'otherHeroName']},
         relation: {parse: createEnumParser(RELATIONS)},
         rank: RANK_FIELD,
         periodDays: {parse: parsePeriodDays, aliases: ['period', 'days']},
-        score: {parse: parseScore},
+        score: {parse: createScoreParser()},
         matches: MATCHES_FIELD,
     };
-    const rows = (await readTables(source, files, {fields})).rows.filter((row) => row.isValid);
+
+    return (await readTables(source, [file], {fields})).rows.filter((row) => row.isValid);
+}
+
+/** Returns a list of MatchupStat records for each rank and period, sorted by pair and relation. */
+export async function readMatchups(source, files, {parseHeroId}) {
+    const rowsPerFile = [];
+
+    for (const file of files) {
+        rowsPerFile.push(await readValidRows(source, file, parseHeroId));
+    }
+
+    const rows = [].concat(...rowsPerFile);
 
     for (const {file, line, values} of rows) {
         values.matches ??= null;

@@ -27,7 +27,7 @@ export function createMetaFields({parseHeroId, today, assumePercent = false, uni
 /** Returns the valid `rows` of a table with the meta fields, each with a MetaStat as its values. */
 export function convertMetaRows(source, rows, unitAdvice = UNIT_ADVICE) {
     const validRows = rows.filter((row) => row.isValid);
-    validRows.forEach((row) => checkRateUnits(source, row, unitAdvice));
+    checkRateUnits(source, validRows, unitAdvice);
 
     return validRows.map(({file, line, values}) => ({
         file,
