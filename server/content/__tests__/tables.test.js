@@ -66,6 +66,12 @@ test.each([
     ['an unquoted decimal comma', [META_HEADER, ROW.replace('0.512', '0,512')], 'meta.csv:2: the row has 9 cells, but the header has 8'],
     ['an unclosed quote', [META_HEADER, `"${ROW}`, ROW], 'meta.csv:2: a cell starts with a quote'],
     ['data above the header', [ROW, META_HEADER], 'meta.csv:1: the row looks like data, but it is above the header'],
+    ['data with a typing error above the header', [ROW.replace('vael-is', 'veal-is'), META_HEADER], 'meta.csv:1: the row looks like data'],
+    [
+        'a table with fewer columns above the header',
+        [META_HEADER.replace('matches,', ''), ROW.replace('1200,', ''), META_HEADER],
+        'meta.csv:2: the row looks like data',
+    ],
     ['a formula error', [META_HEADER, ROW.replace('0.512', '#DIV/0!')], 'meta.csv:2: winRate holds the spreadsheet formula error #DIV/0!'],
     ['a truncated row', [META_HEADER, 'orsk,All,Global,0.5'], 'meta.csv:2: dataDate is required'],
     ['an oversized cell', [META_HEADER, ROW.replace('Global', 'x'.repeat(1001))], 'meta.csv:2: region must be at most 1000 characters'],
@@ -83,6 +89,18 @@ test('lists the columns that it ignores', async () => {
     const {omissions} = await buildContent({'meta.csv': [`${META_HEADER},Notes,`, `${ROW},a,b`]});
 
     expect(omissions.map((omission) => omission.reason)).toEqual(['ignored column "Notes"', 'ignored cells without a header, from line 2 on']);
+});
+
+test('lists a row above the header that is more than a title', async () => {
+    const {omissions} = await buildContent({'meta.csv': ['Week 4', 'Source,Ranked,Season 9', META_HEADER, ROW]});
+
+    expect(omissions).toEqual([{file: 'meta.csv', reason: 'ignored line 2, which is above the header'}]);
+});
+
+test('refuses an unquoted 2,480 that spills into a column without a header', async () => {
+    const report = await buildErrorReport({'heroes.csv': [`${HERO_HEADER},attributes.HP,`, 'orsk,Orsk,Tank,Roam,1,2,3,4,2,480']});
+
+    expect(report).toContain('heroes.csv:2: the row has 10 cells, but the header has 9');
 });
 
 test('removes the quotes of a cell that follows a space', async () => {

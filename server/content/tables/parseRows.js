@@ -51,15 +51,30 @@ function parseRow(source, file, line, cells, columns) {
     return row;
 }
 
-/** Reports the rows above the header that are valid data, which happens when a sheet is sorted together with its header. */
-function checkTitleRows(source, file, titleRows, columns) {
-    for (const {cells, line} of titleRows) {
-        const isValidRow = columns.every(({index, parseCell}) => !(parseCell(cells[index] ?? '') instanceof InvalidValue));
+/** Returns whether most of `cells` are valid in `columns`, so that a row with a typing error counts too. */
+function resemblesData(cells, columns) {
+    const validColumns = columns.filter(({index, parseCell}) => !(parseCell(cells[index] ?? '') instanceof InvalidValue));
+    const validCellCount = validColumns.filter(({index}) => hasText(cells[index] ?? '')).length;
 
-        if (isValidRow && cells.filter(hasText).length > MAX_TITLE_CELL_COUNT) {
+    return validCellCount > columns.length - validColumns.length;
+}
+
+/** Reports the rows above the header that are more than a title. Data gets there when a sheet is sorted together with its header. */
+function checkTitleRows(source, file, titleRows, columns) {
+    for (const {cells, line} of titleRows.filter((row) => row.cells.filter(hasText).length > MAX_TITLE_CELL_COUNT)) {
+        if (resemblesData(cells, columns)) {
             source.addError({file, line}, 'the row looks like data, but it is above the header. Move it below the header, or delete it');
+        } else {
+            source.addOmission(file, `ignored line ${line}, which is above the header`);
         }
     }
+}
+
+/** Returns whether the cell at `index` can be the previous column's number, shifted by the comma of an unquoted number such as 2,480. */
+function isShiftedNumber(cells, index, columns) {
+    const previousColumn = columns.find((column) => column.index === index - 1);
+
+    return previousColumn !== undefined && /^\d/.test(cells[index] ?? '') && !(previousColumn.parseCell(cells[index]) instanceof InvalidValue);
 }
 
 /**
@@ -74,19 +89,23 @@ export function parseRows(source, file, text, schema, header) {
     let headerCells = null;
     let columns = null;
     let unnamedIndexes = [];
+    let namedCellCount = 0;
     let isReadable = true;
 
     function readHeaderRow(cells, line) {
         headerCells = cells;
         columns = mapColumns(source, {file, line}, cells, schema, header.decimalMark);
         unnamedIndexes = [...cells.keys()].filter((index) => !hasText(cells[index]));
+        namedCellCount = cells.findLastIndex(hasText) + 1;
         isReadable = columns !== null;
     }
 
     function readDataRow(cells, line) {
-        if (cells.length > headerCells.length) {
+        const isShifted = header.delimiter === ',' && cells.length > namedCellCount && isShiftedNumber(cells, namedCellCount, columns);
+
+        if (cells.length > headerCells.length || isShifted) {
             const advice = `Put quotes around a value that contains ${JSON.stringify(header.delimiter)}, or remove the extra cells`;
-            source.addError({file, line}, `the row has ${cells.length} cells, but the header has ${headerCells.length}. ${advice}`);
+            source.addError({file, line}, `the row has ${cells.length} cells, but the header has ${namedCellCount}. ${advice}`);
 
             return;
         }
