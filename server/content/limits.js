@@ -7,6 +7,7 @@ export const MAX_IMAGE_BYTES = 25 * BYTES_PER_MEGABYTE;
 export const MAX_VIDEO_BYTES = 100 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_PIXELS = 50_000_000;
 export const MAX_HERO_COUNT = 2000;
+export const MAX_REGION_COUNT = 250;
 export const MAX_ID_LENGTH = 100;
 export const MAX_REGION_LENGTH = 40;
 export const MAX_CELL_LENGTH = 1000;

@@ -42,6 +42,34 @@ describe('meta tables', () => {
         expect(await buildFeedBody(files, '/meta?rank=All&region=Southeast%20Asia')).toHaveLength(2);
     });
 
+    test.each([
+        ['Gloabl', 'Global'],
+        ['Europ', 'Europe'],
+        ['North Ameirca', 'North America'],
+    ])('the region %s is refused as a misspelling of %s', async (region, expectedRegion) => {
+        const report = await buildErrorReport(createFiles({region: 'Europe'}, {region: 'North America'}, {region}));
+
+        expect(report).toContain(`meta.csv:4: region "${region}" looks like a misspelling of "${expectedRegion}"`);
+    });
+
+    test.each([
+        ['North America', 'South America'],
+        ['Iceland', 'Ireland'],
+        ['EU', 'EUW'],
+        ['Europe', 'Europe W'],
+        ['Server1', 'Server11'],
+    ])('%s and %s are two regions', async (firstRegion, secondRegion) => {
+        const files = createFiles({region: firstRegion}, {region: secondRegion});
+
+        expect(await buildFeedBody(files, '/regions')).toEqual(['Global', firstRegion, secondRegion]);
+    });
+
+    test('more than 250 regions are one error', async () => {
+        const rows = Array.from({length: 300}, (_, index) => ({region: `Server ${index}`}));
+
+        expect(await buildErrorReport(createFiles(...rows))).toContain('is over the limit of 250 regions\n1 error');
+    });
+
     test('a missing rate or count is null, not 0', async () => {
         expect(await buildFeedBody(createFiles({rates: '-,0,N/A'}), META_KEY)).toMatchObject([{winRate: null, pickRate: 0, banRate: null, matches: null}]);
     });

@@ -1,9 +1,9 @@
-import {normalizeName} from '../../../src/core/heroes/normalizeName.js';
 import {compareStrings, groupElements} from '../collections.js';
 import {readTables} from '../tables/readTable.js';
 import {createPastDateParser} from '../values/dates.js';
 import {parseRegion} from '../values/text.js';
 import {checkRateUnits, createRateFields} from './metaRates.js';
+import {checkRegionSpellings, unifyRegionSpellings} from './regionSpellings.js';
 import {HERO_COLUMN_ALIASES, MATCHES_FIELD, RANK_FIELD, UNIT_ADVICE} from './statisticsFields.js';
 import {sortUniqueRows} from '../uniqueRows.js';
 
@@ -51,28 +51,10 @@ export async function readMetaRows(source, files, {parseHeroId}) {
     return convertMetaRows(source, rows);
 }
 
-function isMixedCase(text) {
-    return text !== text.toLowerCase() && text !== text.toUpperCase();
-}
-
-/** Gives all rows of a region one spelling of it: a mixed-case one if there is any, then the most frequent. */
-function unifyRegionSpellings(rows) {
-    const rowsBySpelling = groupElements(rows, (row) => row.values.region);
-    const compareSpellings = (first, second) =>
-        isMixedCase(second) - isMixedCase(first) || rowsBySpelling.get(second).length - rowsBySpelling.get(first).length || compareStrings(first, second);
-
-    for (const spellings of groupElements(rowsBySpelling.keys(), normalizeName).values()) {
-        const [preferredSpelling, ...otherSpellings] = spellings.sort(compareSpellings);
-
-        for (const row of otherSpellings.flatMap((spelling) => rowsBySpelling.get(spelling))) {
-            row.values.region = preferredSpelling;
-        }
-    }
-}
-
 /** Returns a list of MetaStat records for each rank and region in `rows`, sorted by date and hero, and reports duplicates. */
 export function groupMetaRows(source, rows) {
     unifyRegionSpellings(rows);
+    checkRegionSpellings(source, rows);
 
     const tables = groupElements(rows, ({values}) => `${values.rank} ${values.region}`);
 
