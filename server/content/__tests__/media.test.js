@@ -95,6 +95,7 @@ describe('images', () => {
         ['text', 'not an image', 'is corrupt or is not an image'],
         ['an empty file', '', 'is corrupt or is not an image'],
         ['a truncated file', IMAGE_BYTES.subarray(0, IMAGE_BYTES.length / 2), 'is corrupt or is not an image'],
+        ['HEIC', readFileSync(new URL('fixtures/photo.heic', import.meta.url)), 'has the unsupported format heic'],
         ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 'has the unsupported format svg'],
     ])('%s is an error', async (_, bytes, expectedMessage) => {
         expect(await buildErrorReport(createFiles(bytes))).toContain(`portrait uses "media/art/orsk.png", which ${expectedMessage}`);

@@ -31,7 +31,8 @@ async function decodeImage(bytes, maxSize) {
     try {
         // The pixel limit is checked here, from the header alone, so that the message can name the size.
         const image = sharp(bytes, {autoOrient: true, limitInputPixels: false});
-        const {format, width, height} = await image.metadata();
+        const {format: container, compression, width, height} = await image.metadata();
+        const format = compression === 'hevc' ? 'heic' : container;
 
         if (!INPUT_FORMATS.includes(format)) {
             return new InvalidValue(`has the unsupported format ${format}. Export it as JPEG or PNG`);
@@ -47,7 +48,7 @@ async function decodeImage(bytes, maxSize) {
             .raw()
             .toBuffer({resolveWithObject: true});
     } catch (error) {
-        return new InvalidValue(`is corrupt or is not an image (${error.message.split('\n')[0]})`);
+        return new InvalidValue(`is corrupt or is not an image (${error.message.split('\n')[0]}). Export it as JPEG or PNG`);
     }
 }
 
