@@ -51,6 +51,12 @@ describe('news', () => {
         expect(await buildPostReport({extraLines: ['bannedHandles:', '  - Kai #2231']})).toContain('update.md:6: bannedHandles[0] would lose "#2231"');
     });
 
+    test('two handles that YAML would join are an error', async () => {
+        const report = await buildPostReport({extraLines: ['bannedHandles:', '  - Kai', '   - Ink']});
+
+        expect(report).toContain('update.md:6: bannedHandles[0] would be joined with the line "- Ink"');
+    });
+
     test.each([
         {body: '[tool](https://example.com)'},
         {body: '[tool][1]\n\n[1]: https://example.com'},
@@ -87,6 +93,8 @@ describe('Markdown', () => {
         ['##\u00a0Pasted\u00a0heading', '<h2>Pasted heading</h2>'],
         ['a\n\n---\n\nb', '<p>a</p>\n<hr />\n<p>b</p>'],
         ['[a](https://example.com/?b=1&c=2)', '<p><a href="https://example.com/?b=1&amp;c=2">a</a></p>'],
+        ['[a][1]\n\n[1]: https://example.com', '<p><a href="https://example.com">a</a></p>'],
+        ['\\[Buff]: Orsk', '<p>[Buff]: Orsk</p>'],
         ['<script>alert(1)</script>', '<p>&lt;script&gt;alert(1)&lt;/script&gt;</p>'],
         ['<img src=x onerror=alert(1)>', '<p>&lt;img src=x onerror=alert(1)&gt;</p>'],
     ])('renders %j', async (body, expectedHtml) => {
@@ -101,6 +109,10 @@ describe('Markdown', () => {
         const report = await buildPostReport({body: '| Hero | Roles |\n| - | - |\n| Orsk | Tank|Mage |'});
 
         expect(report).toContain('news/update.md:8: body has a table row with more cells than its header');
+    });
+
+    test.each(['[Buff]: Orsk', '- [Nerf]: Orsk (again)'])('the line %j, which Markdown would hide, is an error', async (text) => {
+        expect(await buildPostReport({body: `Changes\n\n${text}`})).toContain('news/update.md:8: body has a "[label]: text" line');
     });
 
     test('an image gets its feed path, size and alternative text', async () => {

@@ -10,6 +10,9 @@ const markdown = new MarkdownIt({html: false, linkify: false, typographer: false
 // By default a javascript: link stays in the text unreported. As a token, it gets an error.
 markdown.validateLink = () => true;
 
+// Keeps a hidden token for each link definition, for checkLinkDefinitions.
+markdown.disable('strip_references');
+
 /** Returns the inline tokens and code blocks of `blockTokens`, each with its location. */
 function listContentTokens(blockTokens, {file, firstLine}) {
     const entries = [];
@@ -61,6 +64,18 @@ function checkTableRows(source, blockTokens, {file, firstLine, text}) {
     }
 }
 
+/** Markdown reads a line such as "[Buff]: Orsk" as the definition of a link, and drops it when no link uses its label. */
+function checkLinkDefinitions(source, entries) {
+    const isDefinition = ({token}) => token.type === 'reference_definition';
+    const usedLabels = new Set(entries.filter((entry) => !isDefinition(entry)).map(({token}) => token.meta?.label));
+
+    for (const {token, location} of entries.filter(isDefinition)) {
+        if (!usedLabels.has(token.meta.label)) {
+            source.addError(location, 'has a "[label]: text" line, which Markdown hides as a link definition. Write \\[ at its start, or delete it');
+        }
+    }
+}
+
 async function resolveImage({token, location}, mediaLibrary) {
     const image = await mediaLibrary.loadImage(decodeUrl(token.attrGet('src')), 'editorial', location);
 
@@ -82,6 +97,7 @@ export async function renderMarkdown(source, body, mediaLibrary, checkText = () 
 
     entries.forEach((entry) => checkToken(source, entry, checkText));
     checkTableRows(source, blockTokens, body);
+    checkLinkDefinitions(source, entries);
     await Promise.all(entries.filter(({token}) => token.type === 'image').map((entry) => resolveImage(entry, mediaLibrary)));
 
     return sanitizeRichText(markdown.renderer.render(blockTokens, markdown.options, {}));
