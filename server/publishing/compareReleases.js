@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {gunzipSync} from 'node:zlib';
 import {getEmptyBody} from '../../src/core/feed/emptyBodies.js';
+import {RELATIONS} from '../../src/core/feed/enums.js';
 import {BUILDS_KEY, FAN_ART_KEY, getResourceType, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '../../src/core/feed/feedKeys.js';
 
 /**
@@ -61,16 +62,33 @@ function compareIndexes(label, activeIndex, nextIndex) {
     };
 }
 
-/** Returns the heroes that each meta table would lose. A table that disappears altogether is reported with its group. */
-function listMetaHeroRemovals(activeResources, nextResources) {
-    const remainingKeys = listFeedKeys(activeResources, 'meta').filter((feedKey) => nextResources.has(feedKey));
+/** Returns both bodies of each table of `resourceType` that is in both releases. A table that disappears is reported with its group. */
+function listRemainingTables(activeResources, nextResources, resourceType) {
+    return listFeedKeys(activeResources, resourceType)
+        .filter((feedKey) => nextResources.has(feedKey))
+        .map((feedKey) => ({name: getTableName(feedKey), activeBody: readBody(activeResources, feedKey), nextBody: readBody(nextResources, feedKey)}));
+}
 
-    return remainingKeys.map((feedKey) => {
-        const activeHeroIds = readBody(activeResources, feedKey).map((stat) => stat.heroId);
-        const nextHeroIds = new Set(readBody(nextResources, feedKey).map((stat) => stat.heroId));
+function findDroppedHeroes({name, activeBody, nextBody}) {
+    const nextHeroIds = new Set(nextBody.map((stat) => stat.heroId));
 
-        return {description: `Heroes dropped from the meta table ${getTableName(feedKey)}`, ids: activeHeroIds.filter((heroId) => !nextHeroIds.has(heroId))};
-    });
+    return {description: `Heroes dropped from the meta table ${name}`, ids: activeBody.map((stat) => stat.heroId).filter((heroId) => !nextHeroIds.has(heroId))};
+}
+
+function findDroppedRelations({name, activeBody, nextBody}) {
+    const hasScores = (scoreRows) => scoreRows.some((row) => row.some((score) => score !== null));
+
+    return {
+        description: `Scores emptied in the matchup table ${name}`,
+        ids: RELATIONS.filter((relation) => hasScores(activeBody[relation]) && !hasScores(nextBody[relation])),
+    };
+}
+
+/** Returns the Change for the `metaTables` that go back to an older data date, as after deleting the newest file. */
+function compareDataDates(metaTables) {
+    const revertedTables = metaTables.filter(({activeBody, nextBody}) => nextBody[0].dataDate < activeBody[0].dataDate);
+
+    return {label: 'Newest data dates', added: [], changed: [], removed: revertedTables.map(({name, activeBody}) => `${name} ${activeBody[0].dataDate}`)};
 }
 
 /** Returns whether both maps have the same feed keys with the same bodies. */
@@ -101,7 +119,10 @@ export function compareReleases(activeResources, nextResources) {
         removals.push({description: `${tableGroup.label} emptied`, ids: change.removed});
     }
 
-    removals.push(...listMetaHeroRemovals(activeResources, nextResources));
+    const metaTables = listRemainingTables(activeResources, nextResources, 'meta');
+    const matrices = listRemainingTables(activeResources, nextResources, 'matrix');
+    changes.push(compareDataDates(metaTables));
+    removals.push(...metaTables.map(findDroppedHeroes), ...matrices.map(findDroppedRelations));
 
     return {
         changes: changes.filter(({added, changed, removed}) => added.length + changed.length + removed.length > 0),

@@ -1,4 +1,4 @@
-import {getMatchupRowsKey, getMetaKey} from '../../../src/core/feed/feedKeys.js';
+import {getMatchupRowsKey, getMatrixKey, getMetaKey} from '../../../src/core/feed/feedKeys.js';
 import {createRelease} from '../../../test/support/releases.js';
 import {compareReleases} from '../compareReleases.js';
 
@@ -20,6 +20,12 @@ describe('changes', () => {
         expect(compareBodies({'/news': activePosts}, {'/news': nextPosts}).changes).toEqual([
             {label: 'News', added: ['new'], changed: ['edited'], removed: ['deleted']},
         ]);
+    });
+
+    test('names the data date that a meta table loses', () => {
+        const {changes} = compareBodies({[META_KEY]: [{heroId: 'orla', dataDate: '2025-01-27'}]}, {[META_KEY]: [{heroId: 'orla', dataDate: '2025-01-20'}]});
+
+        expect(changes).toContainEqual({label: 'Newest data dates', added: [], changed: [], removed: ['Mythic/North Isles 2025-01-27']});
     });
 
     test('names a statistics table by its filter', () => {
@@ -56,6 +62,13 @@ describe('removals', () => {
         const {removals} = compareBodies({[getMatchupRowsKey('Epic', 7)]: [{heroId: 'orla'}]}, {});
 
         expect(removals).toEqual([{description: 'Matchup tables emptied', ids: ['Epic/7 days']}]);
+    });
+
+    test('include a relation that loses all of its scores', () => {
+        const createMatrixBodies = (synergyScore) => ({[getMatrixKey('Epic', 7)]: {heroIds: ['orla'], counter: [[143]], synergy: [[synergyScore]]}});
+        const {removals} = compareBodies(createMatrixBodies(60), createMatrixBodies(null));
+
+        expect(removals).toEqual([{description: 'Scores emptied in the matchup table Epic/7 days', ids: ['synergy']}]);
     });
 
     test('exclude one post of several', () => {
