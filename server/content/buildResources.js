@@ -8,19 +8,19 @@ import * as feedKeys from '../../src/core/feed/feedKeys.js';
 import {compareStrings} from './collections.js';
 import {calculateContentHash} from './contentHash.js';
 
-const MAX_CONCURRENT_BODY_COUNT = 4;
+const MAX_CONCURRENT_TABLE_COUNT = 4;
 
 /** zlib returns to the main thread after each output chunk. A large chunk lets it compress one body while the next is serialized. */
 const GZIP_CHUNK_SIZE = 512 * 1024;
 
 const compressBytes = promisify(gzip);
 
-async function createResource(body) {
+async function createResourceEntry([feedKey, body]) {
     const jsonBytes = Buffer.from(JSON.stringify(body));
     const [gzipChunk, hash] = await Promise.all([compressBytes(jsonBytes, {chunkSize: GZIP_CHUNK_SIZE}), calculateContentHash([jsonBytes])]);
 
     // The copy releases the unused part of the chunk.
-    return {hash, gzipBody: Buffer.from(gzipChunk), recordCount: (body.heroes ?? body.heroIds ?? body).length};
+    return [feedKey, {hash, gzipBody: Buffer.from(gzipChunk), recordCount: (body.heroes ?? body.heroIds ?? body).length}];
 }
 
 function listStaticBodies({heroes, skills, combos, items, builds, guides, posts, fanArt, metaTables}) {
@@ -58,9 +58,15 @@ function listMatchupBodies(stats) {
 
 /** @returns {Promise<Map<string, import('./release.js').Resource>>} Sorted by feed key. */
 export async function buildResources(records) {
-    const bodies = [...listStaticBodies(records), ...records.metaTables.flatMap(listMetaBodies), ...records.matchupTables.flatMap(listMatchupBodies)];
-    const limitConcurrency = pLimit(MAX_CONCURRENT_BODY_COUNT);
-    const resources = await Promise.all(bodies.map(async ([feedKey, body]) => [feedKey, await limitConcurrency(createResource, body)]));
+    const limitConcurrency = pLimit(MAX_CONCURRENT_TABLE_COUNT);
 
-    return new Map(resources.sort(([firstKey], [secondKey]) => compareStrings(firstKey, secondKey)));
+    // A table's bodies are built inside the limited task, so that few matrices are in memory at once.
+    const queueBodies = (listBodies, input) => limitConcurrency(() => Promise.all(listBodies(input).map(createResourceEntry)));
+    const entryGroups = await Promise.all([
+        queueBodies(listStaticBodies, records),
+        ...records.metaTables.map((stats) => queueBodies(listMetaBodies, stats)),
+        ...records.matchupTables.map((stats) => queueBodies(listMatchupBodies, stats)),
+    ]);
+
+    return new Map(entryGroups.flat().sort(([firstKey], [secondKey]) => compareStrings(firstKey, secondKey)));
 }

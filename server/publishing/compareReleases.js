@@ -62,33 +62,34 @@ function compareIndexes(label, activeIndex, nextIndex) {
     };
 }
 
-/** Returns both bodies of each table of `resourceType` that is in both releases. A table that disappears is reported with its group. */
-function listRemainingTables(activeResources, nextResources, resourceType) {
+/** Returns the result of `compareTable` for each table of `resourceType` that is in both releases. A table that disappears is reported with its group. */
+function compareRemainingTables(activeResources, nextResources, resourceType, compareTable) {
     return listFeedKeys(activeResources, resourceType)
         .filter((feedKey) => nextResources.has(feedKey))
-        .map((feedKey) => ({name: getTableName(feedKey), activeBody: readBody(activeResources, feedKey), nextBody: readBody(nextResources, feedKey)}));
+        .flatMap((feedKey) => compareTable(getTableName(feedKey), readBody(activeResources, feedKey), readBody(nextResources, feedKey)));
 }
 
-function findDroppedHeroes({name, activeBody, nextBody}) {
+function findDroppedHeroes(tableName, activeBody, nextBody) {
     const nextHeroIds = new Set(nextBody.map((stat) => stat.heroId));
 
-    return {description: `Heroes dropped from the meta table ${name}`, ids: activeBody.map((stat) => stat.heroId).filter((heroId) => !nextHeroIds.has(heroId))};
+    return {
+        description: `Heroes dropped from the meta table ${tableName}`,
+        ids: activeBody.map((stat) => stat.heroId).filter((heroId) => !nextHeroIds.has(heroId)),
+    };
 }
 
-function findDroppedRelations({name, activeBody, nextBody}) {
+function findDroppedRelations(tableName, activeBody, nextBody) {
     const hasScores = (scoreRows) => scoreRows.some((row) => row.some((score) => score !== null));
 
     return {
-        description: `Scores emptied in the matchup table ${name}`,
+        description: `Scores emptied in the matchup table ${tableName}`,
         ids: RELATIONS.filter((relation) => hasScores(activeBody[relation]) && !hasScores(nextBody[relation])),
     };
 }
 
-/** Returns the Change for the `metaTables` that go back to an older data date, as after deleting the newest file. */
-function compareDataDates(metaTables) {
-    const revertedTables = metaTables.filter(({activeBody, nextBody}) => nextBody[0].dataDate < activeBody[0].dataDate);
-
-    return {label: 'Newest data dates', added: [], changed: [], removed: revertedTables.map(({name, activeBody}) => `${name} ${activeBody[0].dataDate}`)};
+/** A meta table goes back to an older data date when its newest file is deleted. */
+function findDroppedDataDates(tableName, [activeStat], [nextStat]) {
+    return nextStat.dataDate < activeStat.dataDate ? [`${tableName} ${activeStat.dataDate}`] : [];
 }
 
 /** Returns whether both maps have the same feed keys with the same bodies. */
@@ -119,10 +120,9 @@ export function compareReleases(activeResources, nextResources) {
         removals.push({description: `${tableGroup.label} emptied`, ids: change.removed});
     }
 
-    const metaTables = listRemainingTables(activeResources, nextResources, 'meta');
-    const matrices = listRemainingTables(activeResources, nextResources, 'matrix');
-    changes.push(compareDataDates(metaTables));
-    removals.push(...metaTables.map(findDroppedHeroes), ...matrices.map(findDroppedRelations));
+    const compareTables = (resourceType, compareTable) => compareRemainingTables(activeResources, nextResources, resourceType, compareTable);
+    changes.push({label: 'Newest data dates', added: [], changed: [], removed: compareTables('meta', findDroppedDataDates)});
+    removals.push(...compareTables('meta', findDroppedHeroes), ...compareTables('matrix', findDroppedRelations));
 
     return {
         changes: changes.filter(({added, changed, removed}) => added.length + changed.length + removed.length > 0),
