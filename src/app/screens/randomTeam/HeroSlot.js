@@ -7,7 +7,6 @@ import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Icon} from '#app/components/Icon.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
-import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {formatRoles} from '#core/format/labels.js';
@@ -17,8 +16,7 @@ const ENTRANCE_STAGGER_MS = 40;
 /** The portrait opens the hero, and the rest of the card toggles the lock. Without a `lane`, the caption shows the hero's role. */
 export function HeroSlot({slot: {hero, isLocked}, slotIndex, lane, conflict, layout, onToggleLock, onOpenHero, testID}) {
     const {colors} = useTheme();
-    const {isNarrow, portraitSize, padding, minHeight} = layout;
-    const narrowNameVariant = useIsCompact() ? 'numberSmall' : 'number';
+    const {isNarrow, portraitSize, padding, minHeight, nameVariant} = layout;
     const caption = lane ?? (isNarrow ? hero.roles[0] : formatRoles(hero));
     const lockIcon = <Icon color={isLocked ? 'accent' : 'textSecondary'} icon={isLocked ? Lock : LockOpen} size={isNarrow ? 14 : 20} />;
 
@@ -46,7 +44,7 @@ export function HeroSlot({slot: {hero, isLocked}, slotIndex, lane, conflict, lay
                         </Text>
                         {isNarrow && lockIcon}
                     </View>
-                    <Text testID="random-hero-name" variant={isNarrow ? narrowNameVariant : 'title'}>
+                    <Text testID="random-hero-name" variant={nameVariant}>
                         {hero.name}
                     </Text>
                 </View>
@@ -59,7 +57,7 @@ export function HeroSlot({slot: {hero, isLocked}, slotIndex, lane, conflict, lay
 const styles = StyleSheet.create({
     card: {flexDirection: 'row'},
     portrait: {justifyContent: 'center'},
-    lockTarget: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.xxs, paddingRight: SPACING.lg},
+    lockTarget: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.sm, padding: SPACING.xxs, paddingRight: SPACING.lg},
     narrowLockTarget: {paddingRight: SPACING.sm},
     captionRow: {alignItems: 'center', flexDirection: 'row'},
     text: {flex: 1},

@@ -1,5 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '#app/components/Text.js';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {LANES} from '#core/feed/enums.js';
 import {EmptySlot} from './EmptySlot.js';
@@ -8,7 +9,7 @@ import {getSlotLayout} from './slotLayout.js';
 import {TEAM_HEADINGS} from './teamHeadings.js';
 
 export function TeamColumn({team, teamIndex, options, getConflict, onToggleLock, onOpenHero}) {
-    const layout = getSlotLayout(useWindowDimensions(), options.teamCount);
+    const layout = getSlotLayout(useWindowDimensions(), useIsCompact(), options.teamCount);
     const {label, color} = TEAM_HEADINGS[teamIndex];
 
     return (

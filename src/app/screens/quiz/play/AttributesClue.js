@@ -36,7 +36,7 @@ export function AttributesClue({hero: {scores, attributes}, height}) {
 }
 
 const styles = StyleSheet.create({
-    card: {alignSelf: 'stretch', flex: 1, gap: SPACING.xs, justifyContent: 'center', paddingVertical: SPACING.sm},
+    card: {alignSelf: 'stretch', flex: 1, gap: SPACING.xs, justifyContent: 'space-evenly', paddingVertical: SPACING.sm},
     row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
     label: {flex: 1},
 });

@@ -1,13 +1,11 @@
 import {StyleSheet} from 'react-native';
 import {EntranceView} from '#app/components/EntranceView.js';
 import {FeedImage} from '#app/components/feed/FeedImage.js';
-import {Card} from '#app/components/layout/Card.js';
-import {Text} from '#app/components/Text.js';
 import {RADIUS} from '#app/theme/metrics.js';
 import {getAnswerHero} from '#core/quiz/questions.js';
 import {AttributesClue} from './AttributesClue.js';
 import {FlexibleArea} from './FlexibleArea.js';
-import {PositionClue} from './PositionClue.js';
+import {TextClue} from './TextClue.js';
 
 export function Clue({mode, question, questionIndex}) {
     switch (mode) {
@@ -32,14 +30,6 @@ export function Clue({mode, question, questionIndex}) {
                     )}
                 </FlexibleArea>
             );
-        case 'name':
-            return (
-                <Card style={styles.nameCard} testID="quiz-clue">
-                    <Text color="accent" style={styles.name} variant="tabTitle">
-                        {question.clue}
-                    </Text>
-                </Card>
-            );
         case 'attributes':
             return (
                 <FlexibleArea maxHeight={440} minHeight={240}>
@@ -47,16 +37,10 @@ export function Clue({mode, question, questionIndex}) {
                 </FlexibleArea>
             );
         default:
-            return (
-                <FlexibleArea maxHeight={280} minHeight={120}>
-                    {(height) => <PositionClue height={height} key={questionIndex} position={question.clue} />}
-                </FlexibleArea>
-            );
+            return <TextClue clue={question.clue} key={questionIndex} mode={mode} />;
     }
 }
 
 const styles = StyleSheet.create({
     portrait: {borderRadius: RADIUS.sheet},
-    nameCard: {borderRadius: RADIUS.sheet, flexGrow: 1, justifyContent: 'center'},
-    name: {textAlign: 'center'},
 });

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap'},
     option: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md},
     optionWithPortrait: {paddingLeft: SPACING.sm},
-    gridOption: {flexBasis: '40%', flexGrow: 1, gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.sm},
+    gridOption: {flexBasis: '40%', flexGrow: 1, gap: 6, minHeight: 56, paddingLeft: SPACING.md, paddingRight: SPACING.sm},
 });

@@ -8,12 +8,14 @@ import Shield from 'lucide-react-native/icons/shield';
 import Sword from 'lucide-react-native/icons/sword';
 import Swords from 'lucide-react-native/icons/swords';
 import Trees from 'lucide-react-native/icons/trees';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {StyleSheet} from 'react-native';
 import {EntranceView} from '#app/components/EntranceView.js';
 import {IconArtwork} from '#app/components/IconArtwork.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
+import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 
 const POSITION_ARTWORK = {
@@ -29,15 +31,19 @@ const POSITION_ARTWORK = {
     Gold: {icon: Coins, color: 'accent'},
     Roam: {icon: Footprints, color: 'ally'},
 };
+const NAME_ARTWORK = {icon: UserRoundSearch, color: 'ally'};
 
-/** `position` is a role or a lane. */
-export function PositionClue({position, height}) {
+/** `clue` is a hero's name, a role or a lane, according to `mode`. */
+export function TextClue({mode, clue}) {
+    const iconSize = useIsShortWindow() ? 44 : 80;
+    const artwork = mode === 'name' ? NAME_ARTWORK : POSITION_ARTWORK[clue];
+
     return (
-        <EntranceView initialScale={0.95} style={StyleSheet.absoluteFill}>
-            <Card isPadded={false} style={styles.card} testID="quiz-clue">
-                <IconArtwork iconSize={Math.round(height * 0.34)} style={styles.artwork} {...POSITION_ARTWORK[position]} />
-                <Text style={styles.label} variant="tabTitle">
-                    {position}
+        <EntranceView initialScale={0.95} style={styles.fill}>
+            <Card isPadded={false} style={[styles.fill, styles.card]} testID="quiz-clue">
+                <IconArtwork iconSize={iconSize} style={styles.fill} {...artwork} />
+                <Text adjustsFontSizeToFit numberOfLines={1} style={styles.label} variant="tabTitle">
+                    {clue}
                 </Text>
             </Card>
         </EntranceView>
@@ -45,7 +51,7 @@ export function PositionClue({position, height}) {
 }
 
 const styles = StyleSheet.create({
-    card: {borderRadius: RADIUS.sheet, flex: 1},
-    artwork: {flex: 1},
-    label: {paddingVertical: SPACING.sm, textAlign: 'center'},
+    fill: {flexGrow: 1},
+    card: {borderRadius: RADIUS.sheet},
+    label: {padding: SPACING.sm, textAlign: 'center'},
 });
