@@ -1,16 +1,15 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Button} from '../controls/Button.js';
 import {Icon} from '../Icon.js';
 import {Text} from '../Text.js';
 
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
 /** Fills the free space with an icon, a title, a sentence and, with `actionLabel`, a button. */
 export function EmptyState({icon, title, message, actionLabel, onAction, isActionBusy, testID}) {
     const {colors} = useTheme();
-    const circleSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 64 : 104;
+    const circleSize = useIsShortWindow() ? 64 : 104;
 
     return (
         <View style={styles.container} testID={testID}>
