@@ -39,5 +39,17 @@ export function selectTopEntries(entries, stats) {
         return (second.score ?? 0) - (first.score ?? 0) || getWinRate(second) - getWinRate(first) || compareHeroNames(first.hero, second.hero);
     }
 
-    return [...entries].sort(compareEntries).slice(0, SUGGESTION_COUNT);
+    // An insertion sort into a short list: most entries are rejected by one comparison.
+    const topEntries = [];
+
+    for (const entry of entries) {
+        const insertionIndex = topEntries.findLastIndex((topEntry) => compareEntries(topEntry, entry) <= 0) + 1;
+
+        if (insertionIndex < SUGGESTION_COUNT) {
+            topEntries.splice(insertionIndex, 0, entry);
+            topEntries.splice(SUGGESTION_COUNT);
+        }
+    }
+
+    return topEntries;
 }
