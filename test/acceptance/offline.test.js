@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {getMetaKey, getTrendsKey, HEROES_KEY, REGIONS_KEY} from '#core/feed/feedKeys.js';
 import {
     advanceTime,
@@ -101,6 +101,18 @@ describe('with no cache', () => {
         expectMetaRows();
     });
 
+    test('a full disk does not cause repeated requests', async () => {
+        const device = createTestDevice();
+        device.services.cacheStorage.isDiskFull = true;
+        await launchApp(device);
+        await finishPrefetch();
+        device.feedServer.requests = [];
+
+        await finishPrefetch();
+
+        expect(device.feedServer.requests).toHaveLength(0);
+    });
+
     test('loads the data although the device reports being offline', async () => {
         const device = createTestDevice();
         device.services.connectivity.setState({isOffline: true});
@@ -132,6 +144,32 @@ describe('with a cache', () => {
         feedServer.faultMode = 'none';
 
         await pressButton('Retry');
+
+        expect(screen.queryByTestId('last-updated-banner')).not.toBeOnTheScreen();
+    });
+
+    test('a change from a Wi-Fi login page to mobile data hides the banner', async () => {
+        const {feedServer, services} = await launchApp();
+        feedServer.faultMode = 'loginPage';
+        await pullToRefresh('meta-list');
+        feedServer.faultMode = 'none';
+
+        await act(async () => services.connectivity.setState({isMetered: true}));
+        await advanceTime(0);
+
+        expect(screen.queryByTestId('last-updated-banner')).not.toBeOnTheScreen();
+    });
+
+    test('a request that times out just after a return to the foreground is repeated', async () => {
+        const device = await launchApp();
+        device.feedServer.faultMode = 'timeout';
+        jest.setSystemTime(Date.now() + 7 * HOUR_MS);
+        await launchApp(device);
+        await setAppState('background');
+        device.feedServer.faultMode = 'none';
+
+        await setAppState('active');
+        await advanceTime(10000);
 
         expect(screen.queryByTestId('last-updated-banner')).not.toBeOnTheScreen();
     });

@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectIsMetered, selectIsOffline, setConnection} from '#app/store/connectionSlice.js';
 import {selectLatestStaticFetchTime} from '#app/store/feed/feedSlice.js';
-import {revalidateFeeds} from '#app/store/feed/feedThunks.js';
+import {resumeFeeds} from '#app/store/feed/feedThunks.js';
 import {prefetchContent} from '#app/store/feed/prefetchContent.js';
 import {useIsForeground} from './useIsForeground.js';
 import {useServices} from './useServices.js';
@@ -10,7 +10,7 @@ import {useServices} from './useServices.js';
 /** Leaves the disk and the network to the visible screen first. */
 export const PREFETCH_DELAY_MS = 1500;
 
-/** Tracks the connection, revalidates on reconnection and on return to the foreground, and keeps the offline copy complete. */
+/** Tracks the connection, revalidates when it changes and on return to the foreground, and keeps the offline copy complete. */
 export function useFeedSynchronization() {
     const dispatch = useDispatch();
     const {connectivity} = useServices();
@@ -22,12 +22,12 @@ export function useFeedSynchronization() {
 
     useEffect(() => connectivity.subscribe((connection) => dispatch(setConnection(connection))), [connectivity, dispatch]);
 
-    // `isOffline` can be wrong, so it triggers requests but never prevents them.
+    // `isOffline` can be wrong, so it triggers requests but never prevents them. `isMetered` changes between Wi-Fi and mobile data.
     useEffect(() => {
         if (isForeground) {
-            dispatch(revalidateFeeds());
+            dispatch(resumeFeeds());
         }
-    }, [dispatch, isForeground, isOffline]);
+    }, [dispatch, isForeground, isMetered, isOffline]);
 
     useEffect(() => {
         const completedPrefetch = completedPrefetchRef.current;

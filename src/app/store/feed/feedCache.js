@@ -18,14 +18,18 @@ function getCacheMetaStorageKey(feedKey) {
     return `meta:${feedKey}`;
 }
 
-/** Treats an unreadable value as absent and removes it, because storage refuses to write over one. */
-async function readCacheValue(cacheStorage, storageKey) {
-    try {
-        return await cacheStorage.get(storageKey);
-    } catch {
-        await Promise.allSettled([cacheStorage.remove(storageKey)]);
+/** Treats an unreadable value as absent. The value stays on disk, because the error can be transient. */
+function readCacheValue(cacheStorage, storageKey) {
+    return cacheStorage.get(storageKey).catch(() => null);
+}
 
-        return null;
+async function writeCacheValue(cacheStorage, storageKey, value) {
+    try {
+        await cacheStorage.set(storageKey, value);
+    } catch {
+        // Storage refuses to write over an unreadable value.
+        await cacheStorage.get(storageKey).catch(() => cacheStorage.remove(storageKey));
+        await cacheStorage.set(storageKey, value);
     }
 }
 
@@ -41,6 +45,11 @@ export async function readCachedResource(cacheStorage, feedKey) {
     const [stored, cacheMeta] = await Promise.all([readCacheValue(cacheStorage, getBodyStorageKey(feedKey)), readCacheMeta(cacheStorage, feedKey)]);
 
     if (stored === null || !isValidFeedBody(feedKey, stored.body)) {
+        // Without its CacheMeta the entry counts as uncached, so the prefetch repairs it.
+        if (cacheMeta !== null) {
+            await cacheStorage.remove(getCacheMetaStorageKey(feedKey)).catch(() => {});
+        }
+
         return null;
     }
 
@@ -51,12 +60,15 @@ export async function readCachedResource(cacheStorage, feedKey) {
 
 /** Writes the parts of `resource` that are not on disk. Resolves with whether its body is on disk afterwards. */
 export async function writeCachedResource(cacheStorage, feedKey, {body, etag, fetchedAt, isStored}) {
+    const bodyStorageKey = getBodyStorageKey(feedKey);
+
     try {
-        if (!isStored) {
-            await cacheStorage.set(getBodyStorageKey(feedKey), {etag, body});
+        // The cache can have been cleared since `isStored` was determined.
+        if (!isStored || !(await cacheStorage.listKeys()).includes(bodyStorageKey)) {
+            await writeCacheValue(cacheStorage, bodyStorageKey, {etag, body});
         }
 
-        await cacheStorage.set(getCacheMetaStorageKey(feedKey), {feedKey, fetchedAt, etag});
+        await writeCacheValue(cacheStorage, getCacheMetaStorageKey(feedKey), {feedKey, fetchedAt, etag});
 
         return true;
     } catch {
@@ -64,8 +76,9 @@ export async function writeCachedResource(cacheStorage, feedKey, {body, etag, fe
     }
 }
 
+/** A body without a CacheMeta counts as uncached: its write was interrupted, or it could not be read. */
 export async function listUncachedKeys(cacheStorage, feedKeys) {
     const storageKeys = new Set(await cacheStorage.listKeys());
 
-    return feedKeys.filter((feedKey) => !storageKeys.has(getBodyStorageKey(feedKey)));
+    return feedKeys.filter((feedKey) => !storageKeys.has(getBodyStorageKey(feedKey)) || !storageKeys.has(getCacheMetaStorageKey(feedKey)));
 }

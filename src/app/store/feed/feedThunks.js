@@ -39,8 +39,10 @@ export function loadFeed(feedKey, {isForced = false} = {}) {
     return async (dispatch, getState, services) => {
         const cachedResource = await dispatch(restoreResource(feedKey));
 
-        if (!isForced && cachedResource?.isStored && !isStale(cachedResource.fetchedAt, services.clock.getTime())) {
-            return {body: cachedResource.body, isCurrent: true};
+        if (!isForced && cachedResource !== null && !isStale(cachedResource.fetchedAt, services.clock.getTime())) {
+            const isStored = cachedResource.isStored || (await writeCachedResource(services.cacheStorage, feedKey, cachedResource));
+
+            return {body: cachedResource.body, isCurrent: isStored};
         }
 
         dispatch(updateEntry({feedKey, isRequesting: true}));
@@ -69,13 +71,30 @@ export function revalidateFeeds(forcedKeys = []) {
     };
 }
 
+/** Revalidates after a change of connection or a return to the foreground. A request that was already pending is repeated once if it fails. */
+export function resumeFeeds() {
+    return async (dispatch, getState) => {
+        const state = getState();
+        const hasPendingRequest = selectSubscribedKeys(state).some((feedKey) => selectFeedEntry(state, feedKey).isRequesting);
+
+        await dispatch(revalidateFeeds());
+
+        if (hasPendingRequest) {
+            await dispatch(revalidateFeeds());
+        }
+    };
+}
+
 /** Deletes the cached feed and images, then starts reloading the resources in use. Rejects when a file cannot be deleted. */
 export function clearCache() {
     return async (dispatch, getState, {cacheStorage, mediaCache}) => {
         const storageKeys = await cacheStorage.listKeys();
 
-        await Promise.all([mediaCache.prune([]), ...storageKeys.map((storageKey) => cacheStorage.remove(storageKey))]);
-        dispatch(resetEntries());
-        dispatch(revalidateFeeds());
+        try {
+            await Promise.all([mediaCache.prune([]), ...storageKeys.map((storageKey) => cacheStorage.remove(storageKey))]);
+        } finally {
+            dispatch(resetEntries());
+            dispatch(revalidateFeeds());
+        }
     };
 }

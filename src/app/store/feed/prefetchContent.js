@@ -52,16 +52,9 @@ async function listPendingKeys(services, feedKeys, includesStaleKeys) {
 function runPrefetch({includesEverything, onProgress}) {
     return async (dispatch, getState, services) => {
         const {mediaCache} = services;
-        const bodies = {};
-        let areStaticKeysCurrent = true;
-
-        for (const feedKey of STATIC_KEYS) {
-            const {body, isCurrent} = await dispatch(loadFeed(feedKey));
-
-            bodies[feedKey] = body ?? getEmptyBody(feedKey);
-            areStaticKeysCurrent &&= isCurrent;
-        }
-
+        const staticResults = await Promise.all(STATIC_KEYS.map((feedKey) => dispatch(loadFeed(feedKey))));
+        const bodies = Object.fromEntries(STATIC_KEYS.map((feedKey, index) => [feedKey, staticResults[index].body ?? getEmptyBody(feedKey)]));
+        const areStaticKeysCurrent = staticResults.every((result) => result.isCurrent);
         const rosterPaths = listRosterImagePaths(bodies[HEROES_KEY]);
         const allPaths = [...rosterPaths, ...listEditorialImagePaths({posts: bodies[NEWS_KEY], guides: bodies[GUIDES_KEY], fanArt: bodies[FAN_ART_KEY]})];
 

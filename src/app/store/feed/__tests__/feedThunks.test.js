@@ -1,9 +1,11 @@
 import {getMetaKey} from '#core/feed/feedKeys.js';
 import {createMetaStat} from '#test/support/factories.js';
+import {createFileDevice} from '#test/support/fileDevice.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 import {createStore} from '../../createStore.js';
+import {readCachedResource} from '../feedCache.js';
 import {selectFeedEntry, setSubscription} from '../feedSlice.js';
-import {loadFeed} from '../feedThunks.js';
+import {clearCache, loadFeed} from '../feedThunks.js';
 
 const SIX_HOURS_MS = 6 * 60 * 60 * 1000;
 const FEED_KEY = getMetaKey('All', 'Global');
@@ -87,13 +89,83 @@ test.each(['{"etag": "a", "bo', '{"etag": "a", "body": {"rows": 1}}'])('the corr
     expect(getEntry().resource.body).toEqual(feedServer.bodies.get(FEED_KEY));
 });
 
-test('shows a response that a full disk cannot store', async () => {
-    feedServer.bodies.set(FEED_KEY, []);
-    services.cacheStorage.isDiskFull = true;
+test('a 200 replaces an entry whose every file is corrupt', async () => {
+    const device = createFileDevice();
+    await createStore(device.services).dispatch(loadFeed(FEED_KEY));
+    await createStore(device.services).dispatch(loadFeed(FEED_KEY, {isForced: true}));
+    const files = await device.fileSystem.readDir(`${device.dataDirectory}/feed`);
+    files.forEach((file) => device.fileSystem.corruptFile(file.path));
+    device.restartProcess();
 
-    await store.dispatch(loadFeed(FEED_KEY, {isForced: true}));
+    await createStore(device.services).dispatch(loadFeed(FEED_KEY));
 
-    expect(getEntry()).toMatchObject({hasFailed: false, resource: {body: [], isStored: false}});
+    expect(await readCachedResource(device.services.cacheStorage, FEED_KEY)).toMatchObject({
+        body: device.feedServer.bodies.get(FEED_KEY),
+        fetchedAt: Date.now(),
+    });
+});
+
+test('keeps the cached body after a transient read error', async () => {
+    feedServer.faultMode = 'networkError';
+    jest.spyOn(services.cacheStorage, 'get').mockRejectedValueOnce(new Error('Too many open files'));
+    await store.dispatch(loadFeed(FEED_KEY));
+
+    await store.dispatch(loadFeed(FEED_KEY));
+
+    expect(getEntry()).toMatchObject({resource: {body: feedServer.bodies.get(FEED_KEY)}});
+});
+
+describe('a response that a full disk cannot store', () => {
+    beforeEach(async () => {
+        feedServer.bodies.set(FEED_KEY, []);
+        services.cacheStorage.isDiskFull = true;
+        await store.dispatch(loadFeed(FEED_KEY, {isForced: true}));
+    });
+
+    test('is shown', () => {
+        expect(getEntry()).toMatchObject({hasFailed: false, resource: {body: [], isStored: false}});
+    });
+
+    test('leaves the previous body on disk', async () => {
+        expect((await readCachedResource(services.cacheStorage, FEED_KEY)).body).not.toEqual([]);
+    });
+
+    test('is not requested again while it is fresh', async () => {
+        await store.dispatch(loadFeed(FEED_KEY));
+
+        expect(feedServer.requests).toHaveLength(1);
+    });
+
+    test('is stored by the next load after space is freed', async () => {
+        services.cacheStorage.isDiskFull = false;
+
+        await store.dispatch(loadFeed(FEED_KEY));
+
+        expect(await readCachedResource(services.cacheStorage, FEED_KEY)).toMatchObject({body: []});
+    });
+});
+
+describe('clearCache', () => {
+    test('leaves a body on disk when a 304 arrives after the deletion', async () => {
+        feedServer.faultMode = 'delay';
+        store.dispatch(loadFeed(FEED_KEY, {isForced: true}));
+        await jest.advanceTimersByTimeAsync(0);
+
+        await store.dispatch(clearCache());
+        await jest.runAllTimersAsync();
+
+        expect(await readCachedResource(services.cacheStorage, FEED_KEY)).toMatchObject({body: feedServer.bodies.get(FEED_KEY)});
+    });
+
+    test('stores the resources in use again after a partial failure', async () => {
+        await store.dispatch(loadFeed(FEED_KEY));
+        jest.spyOn(services.mediaCache, 'prune').mockRejectedValue(new Error('Permission denied'));
+
+        await expect(store.dispatch(clearCache())).rejects.toThrow('Permission denied');
+        await jest.runAllTimersAsync();
+
+        expect(await readCachedResource(services.cacheStorage, FEED_KEY)).toMatchObject({body: feedServer.bodies.get(FEED_KEY)});
+    });
 });
 
 test('drops a variant from the store with its last subscriber', async () => {

@@ -5,10 +5,12 @@ import {FIXTURE_HEROES} from '#test/support/feedFixture.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 import {createStore} from '../../createStore.js';
 import {saveRecord} from '../../records/recordThunks.js';
-import {listUncachedKeys} from '../feedCache.js';
+import {listUncachedKeys, readCachedResource} from '../feedCache.js';
+import {loadFeed} from '../feedThunks.js';
 import {prefetchContent} from '../prefetchContent.js';
 
 const ALL_KEYS = [...STATIC_KEYS, ...listVariantKeys(['Global', 'Europe'])];
+const VARIANT_KEY = getMetaKey('Mythic', 'Europe');
 const PORTRAIT_PATHS = FIXTURE_HEROES.map((hero) => hero.portraitUrl);
 const SEVEN_HOURS_MS = 7 * 60 * 60 * 1000;
 
@@ -63,7 +65,27 @@ test.each([
 
     await runPrefetch({includesEverything});
 
-    expect(feedServer.listRequests(getMetaKey('Epic', 'Europe'))).toHaveLength(expectedRequestCount);
+    expect(feedServer.listRequests(VARIANT_KEY)).toHaveLength(expectedRequestCount);
+});
+
+test('repairs a variant whose first write was interrupted', async () => {
+    services.cacheStorage.textByKey.set(`body:${VARIANT_KEY}`, '{"etag": "a", "bo');
+
+    await runPrefetch();
+
+    expect(await readCachedResource(services.cacheStorage, VARIANT_KEY)).toMatchObject({body: feedServer.bodies.get(VARIANT_KEY)});
+});
+
+test('repairs a variant that an offline load found invalid', async () => {
+    await runPrefetch();
+    await services.cacheStorage.set(`body:${VARIANT_KEY}`, {etag: 'a', body: {rows: 1}});
+    feedServer.faultMode = 'networkError';
+    await store.dispatch(loadFeed(VARIANT_KEY));
+    feedServer.faultMode = 'none';
+
+    await runPrefetch();
+
+    expect(await readCachedResource(services.cacheStorage, VARIANT_KEY)).toMatchObject({body: feedServer.bodies.get(VARIANT_KEY)});
 });
 
 test('deletes an image that the feed no longer references', async () => {
@@ -89,6 +111,16 @@ test('stops early while the feed is down', async () => {
 
     expect(await runPrefetch()).toBe(false);
     expect(feedServer.requests.length).toBeLessThan(16);
+});
+
+test('ends within 40 s while every request times out', async () => {
+    const onResult = jest.fn();
+    feedServer.faultMode = 'timeout';
+
+    runPrefetch().then(onResult);
+    await jest.advanceTimersByTimeAsync(40000);
+
+    expect(onResult).toHaveBeenCalledWith(false);
 });
 
 test('reports a full disk as incomplete', async () => {
