@@ -3,7 +3,7 @@ import {existsSync, readdirSync, readFileSync, renameSync} from 'node:fs';
 import {cp, mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import Papa from 'papaparse';
-import {GENERATED_DIRECTORY} from '../paths.js';
+import {GENERATED_SAMPLE_DIRECTORY} from '../paths.js';
 import {listArtworks} from './art/listArtworks.js';
 import {writeArtworks} from './art/writeArtworks.js';
 import {readSampleCsv, SAMPLE_CONTENT_DIRECTORY, SAMPLE_SOURCE_DIRECTORY} from './sampleFiles.js';
@@ -57,7 +57,7 @@ function tryRenameDirectory(source, destination) {
  *
  * @returns {Promise<string>} `outputDirectory`
  */
-export async function generateSample({outputDirectory = path.join(GENERATED_DIRECTORY, 'sample'), log = () => {}} = {}) {
+export async function generateSample({outputDirectory = GENERATED_SAMPLE_DIRECTORY, log = () => {}} = {}) {
     const dataDates = listDataDates(Date.now());
     const inputHash = hashInputs(dataDates);
 

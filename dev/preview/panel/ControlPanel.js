@@ -35,8 +35,8 @@ export function ControlPanel({onRelaunch}) {
         <aside aria-labelledby="panel-title" className="panel">
             <header>
                 <p className="panel-label">Lanecall preview</p>
-                <h1 id="panel-title">Sample data</h1>
-                <p>The sample’s heroes, statistics and news are fictional. These controls are not part of the phone app.</p>
+                <h1 id="panel-title">{import.meta.env.CONTENT_TITLE}</h1>
+                <p>{import.meta.env.CONTENT_DESCRIPTION} These controls are not part of the phone app.</p>
             </header>
             <div className="panel-card">
                 <FaultModeSection />

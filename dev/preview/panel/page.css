@@ -73,6 +73,7 @@
 
 .panel :is(h1, h2, p) {
     margin: 0;
+    overflow-wrap: anywhere;
 }
 
 .panel h1 {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {transformWithOxc} from 'vite';
+import {describeContentSource} from './describeContentSource.js';
 
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 
@@ -28,6 +29,8 @@ function filterBuildLog(level, log, handleLog) {
 }
 
 export function createViteConfig({feedUrl, contentDirectory, isDevelopment}) {
+    const {title, description} = describeContentSource({feedUrl, contentDirectory});
+
     return {
         configFile: false,
         root: path.join(import.meta.dirname, '..'),
@@ -39,6 +42,8 @@ export function createViteConfig({feedUrl, contentDirectory, isDevelopment}) {
             global: 'globalThis',
             'import.meta.env.FEED_URL': JSON.stringify(feedUrl),
             'import.meta.env.CONTENT_SOURCE': JSON.stringify(contentDirectory ?? feedUrl),
+            'import.meta.env.CONTENT_TITLE': JSON.stringify(title),
+            'import.meta.env.CONTENT_DESCRIPTION': JSON.stringify(description),
             'import.meta.env.HAS_FAULT_MODES': contentDirectory !== undefined,
         },
         resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions: EXTENSIONS},
