@@ -10,7 +10,8 @@ export function useTheme() {
 }
 
 function useIsMotionReduced() {
-    const [isMotionReduced, setIsMotionReduced] = useState(false);
+    // Motion stays off until the system has answered.
+    const [isMotionReduced, setIsMotionReduced] = useState(true);
 
     useEffect(() => {
         const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
