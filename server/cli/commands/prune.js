@@ -16,7 +16,7 @@ export function createPruneCommand() {
         .summary('delete old releases')
         .description(
             'Permanently delete old releases from the database at DATABASE_URL, with the media that only they use. ' +
-                'The active release and the one that it replaced are always kept.',
+                'The active release and the default target of rollback are always kept.',
         )
         .option('--keep-days <count>', 'keep every release that was active within this many days', parseIntegerArgument, DEFAULT_KEEP_DAYS)
         .action(runPrune);

@@ -17,6 +17,10 @@ export function createRollbackCommand() {
     return new Command('rollback')
         .summary('make a stored release active again')
         .description('Make a release in the database at DATABASE_URL active again. No release is deleted, and your content directory is not changed.')
-        .argument('[release]', 'a number from the history command (default: the release that the active one replaced)', parseIntegerArgument)
+        .argument(
+            '[release]',
+            'a number from the history command (default: the release that the active one replaced when it was published)',
+            parseIntegerArgument,
+        )
         .action(runRollback);
 }
