@@ -1,11 +1,12 @@
-// Builds each platform's release bytecode with the scripts and options of its native build, then checks its sources and size.
+// Builds each platform's release bytecode with the scripts and options of its native build, then checks its sources, licence notices and size.
 import {execFile} from 'node:child_process';
 import {mkdtemp, readFile, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {listPackagesWithoutNotice} from '../../dev/licences/readLicences.js';
+import {PROJECT_DIRECTORY} from '../../dev/paths.js';
 
-const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
 const MAX_BYTECODE_SIZE = 3_000_000;
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|server|benchmarks)\/|^src\/.*\/__tests__\//;
 const BUNDLE_SCRIPTS = {android: 'node_modules/react-native/cli.js', ios: 'node_modules/react-native/scripts/bundle.js'};
@@ -40,6 +41,10 @@ function listViolations({size, sourcePaths}) {
 
     if (!sourcePaths.includes('index.js')) {
         violations.push('the source map does not list index.js, so its paths cannot be checked');
+    }
+
+    for (const name of listPackagesWithoutNotice(sourcePaths)) {
+        violations.push(`${name} is missing from the licence list; run npm run licences`);
     }
 
     if (size > MAX_BYTECODE_SIZE) {

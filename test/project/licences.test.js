@@ -1,12 +1,25 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
-import {LICENCES_PATH, readFontLicences, readNativeLicences, readPackageLicence, readProjectFile} from '#test/support/licences/readLicences.js';
+import {
+    LICENCES_PATH,
+    listPackagesWithoutNotice,
+    readFontLicences,
+    readNativeLicences,
+    readPackageLicence,
+    readProjectFile,
+} from '../../dev/licences/readLicences.js';
 import {PROJECT_DIRECTORY} from '../../dev/paths.js';
 
 const manifest = JSON.parse(readProjectFile('package.json'));
 
 test('About has the version in package.json, which `npm version` copies', () => {
     expect(JSON.parse(readProjectFile('src/app/screens/about/version.json'))).toBe(manifest.version);
+});
+
+test('the bundle check names each package without a notice once', () => {
+    const sourcePaths = ['index.js', 'node_modules/react/index.js', 'node_modules/@playwright/test/index.js', 'node_modules/@playwright/test/cli.js'];
+
+    expect(listPackagesWithoutNotice(sourcePaths)).toEqual(['@playwright/test']);
 });
 
 describe('the list that `npm run licences` writes', () => {

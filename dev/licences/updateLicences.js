@@ -4,10 +4,8 @@ import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {format, resolveConfig} from 'prettier';
 import {compareStrings} from '#core/collections.js';
-import {PROJECT_DIRECTORY} from '../../../dev/paths.js';
-import {LICENCES_PATH, readFontLicences, readNativeLicences, readPackageLicence} from './readLicences.js';
-
-const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+import {PROJECT_DIRECTORY} from '../paths.js';
+import {LICENCES_PATH, listPackageDirectories, readFontLicences, readNativeLicences, readPackageLicence} from './readLicences.js';
 
 /** Metro prepends these polyfills to a bundle, so they are not dependencies of the entry point. */
 const POLYFILL_DIRECTORIES = ['node_modules/metro-runtime', 'node_modules/@react-native/js-polyfills'];
@@ -16,9 +14,7 @@ function listBundledDirectories(platform) {
     const metroArguments = ['node_modules/metro/src/cli.js', 'get-dependencies', 'index.js', `--platform=${platform}`, '--no-dev'];
     const modulePaths = execFileSync(process.execPath, metroArguments, {cwd: PROJECT_DIRECTORY, encoding: 'utf8'}).split('\n');
 
-    return modulePaths.flatMap(
-        (modulePath) => path.relative(PROJECT_DIRECTORY, modulePath).replaceAll(path.sep, '/').match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
-    );
+    return listPackageDirectories(modulePaths.map((modulePath) => path.relative(PROJECT_DIRECTORY, modulePath).replaceAll(path.sep, '/')));
 }
 
 function readPackageLicences() {
