@@ -8,7 +8,7 @@ skills:
   - name: Captain’s Share
     icon: skills/maro/two-coins.jpg
     description: Minions that Maro finishes drop a coin for 4 seconds. Collecting it gives 6 gold and loads his next attack with 70 extra physical damage.
-  - name: Powder Keg
+  - name: Loose Cargo
     icon: skills/maro/barrel.jpg
     cooldownSec: 8
     description: Rolls a keg that stops at the first hero it meets. Any hit from Maro detonates it for 310 physical damage and a 40% slow.
@@ -23,7 +23,7 @@ skills:
 combos:
   - title: All guns
     steps:
-      - Roll Powder Keg into the front line and shoot it.
+      - Roll Loose Cargo into the front line and shoot it.
       - Call Broadside while they are slowed.
       - Swing Across to the flank and pick off survivors.
 builds:

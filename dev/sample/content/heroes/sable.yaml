@@ -8,7 +8,7 @@ skills:
   - name: Six Chambers
     icon: skills/sable/reload-gun-barrel.jpg
     description: Sable fires six shots and then reloads for 1.3 seconds. The sixth is always a critical hit and adds 10% of the target’s missing HP.
-  - name: Fan the Hammer
+  - name: Empty the Iron
     icon: skills/sable/gunshot.jpg
     cooldownSec: 6.5
     description: Fires every loaded round except the last into a narrow cone, for 85 physical damage each.
@@ -24,7 +24,7 @@ combos:
   - title: Five and one
     steps:
       - Walk up with Six Chambers fully loaded.
-      - Fan the Hammer at close range.
+      - Empty the Iron at close range.
       - Fire the sixth shot, then Kick Up Dust to cover the reload.
   - title: Stay on your side
     steps:
