@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
-import {Text} from '../Text.js';
+import {Caption} from '../Caption.js';
 import {getDashPattern} from './RadarPlot.js';
 
 const LINE_WIDTH = 21;
@@ -17,9 +17,7 @@ export function RadarLegend({series}) {
                     <Svg height={2} width={LINE_WIDTH}>
                         <Line stroke={colors[color]} strokeDasharray={getDashPattern(seriesIndex)} strokeWidth={2} x1={0} x2={LINE_WIDTH} y1={1} y2={1} />
                     </Svg>
-                    <Text color="textSecondary" style={styles.label} variant="caption">
-                        {label}
-                    </Text>
+                    <Caption>{label}</Caption>
                 </View>
             ))}
         </View>
@@ -29,5 +27,4 @@ export function RadarLegend({series}) {
 const styles = StyleSheet.create({
     legend: {columnGap: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: SPACING.sm},
     entry: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
-    label: {flexShrink: 1},
 });

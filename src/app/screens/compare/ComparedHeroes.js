@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Touchable} from '#app/components/controls/Touchable.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Icon} from '#app/components/Icon.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SCREEN_MARGIN, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
-import {Caption} from '../heroDetail/Caption.js';
 import {HERO_COLORS} from './heroColors.js';
 
 /** The two heroes, fixed above the columns of their figures. Pressing the second one replaces it. */

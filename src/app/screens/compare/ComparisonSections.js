@@ -1,5 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import List from 'lucide-react-native/icons/list';
+import {Caption} from '#app/components/Caption.js';
 import {RadarChart} from '#app/components/charts/RadarChart.js';
 import {Card} from '#app/components/layout/Card.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
@@ -8,7 +9,6 @@ import {getPairScore} from '#core/draft/pairScores.js';
 import {MIN_SAMPLE_MATCH_COUNT} from '#core/feed/statistics.js';
 import {compareAttributes, compareRates} from '#core/heroDetail/comparison.js';
 import {buildMetaRows} from '#core/meta/metaRows.js';
-import {Caption} from '../heroDetail/Caption.js';
 import {MatchupSection} from '../heroDetail/overview/MatchupSection.js';
 import {SectionFeedContent} from '../heroDetail/SectionFeedContent.js';
 import {ComparisonTable} from './ComparisonTable.js';

@@ -6,7 +6,7 @@ import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {useFeed} from '#app/hooks/useFeed.js';
-import {BUILDS_KEY, getTrendsKey, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
+import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {indexHeroesById} from '#core/heroes/roster.js';
 import {HeroStatsPanel} from '../matchLog/HeroStatsPanel.js';
 import {BuildsTab} from './builds/BuildsTab.js';
@@ -24,15 +24,14 @@ import {OverviewTab} from './overview/OverviewTab.js';
 import {SkillsTab} from './skills/SkillsTab.js';
 import {TabContent} from './TabContent.js';
 import {useHeroStatistics} from './useHeroStatistics.js';
+import {useTabFeeds} from './useTabFeeds.js';
 
 export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCompare, onOpenHero, onOpenGuide, onOpenPost, onLogMatch, onOpenMatches}) {
     const [tab, setTab] = useState(initialTab);
     const rosterFeed = useFeed({roster: HEROES_KEY});
     const statistics = useHeroStatistics();
-    const trendsFeed = useFeed({trends: getTrendsKey(statistics.rank, statistics.region)});
-    const buildsFeed = useFeed({builds: BUILDS_KEY});
-    const guidesFeed = useFeed({guides: GUIDES_KEY}, {posts: NEWS_KEY});
-    const feed = combineFeeds([rosterFeed, statistics.statsFeed, statistics.matrixFeed, trendsFeed, buildsFeed, guidesFeed]);
+    const {tabFeed, newsFeed} = useTabFeeds(tab, statistics);
+    const feed = combineFeeds([rosterFeed, statistics.statsFeed, statistics.matrixFeed, tabFeed, newsFeed]);
     const {roster} = feed.bodies;
     const hero = roster && indexHeroesById(roster.heroes).get(heroId);
 
@@ -71,18 +70,18 @@ export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCom
                 tabs={<HeroTabs onChange={setTab} value={tab} />}
                 title={hero.name}>
                 <LastUpdatedBanner feed={feed} />
-                {tab === 'overview' && (
-                    <OverviewTab hero={hero} heroes={roster.heroes} onOpenHero={onOpenHero} statistics={statistics} trendsFeed={trendsFeed} />
-                )}
-                {tab === 'skills' && <SkillsTab feed={rosterFeed} hero={hero} />}
-                {tab === 'builds' && <BuildsTab feed={buildsFeed} hero={hero} items={roster.items} />}
-                {tab === 'guides' && <GuidesTab feed={guidesFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} />}
-                {tab === 'lore' && <LoreTab feed={rosterFeed} hero={hero} />}
-                {tab === 'myStats' && (
-                    <TabContent>
-                        <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />
-                    </TabContent>
-                )}
+                <TabContent>
+                    {tab === 'overview' && (
+                        <OverviewTab hero={hero} heroes={roster.heroes} onOpenHero={onOpenHero} statistics={statistics} trendsFeed={tabFeed} />
+                    )}
+                    {tab === 'skills' && <SkillsTab feed={tabFeed} hero={hero} />}
+                    {tab === 'builds' && <BuildsTab feed={tabFeed} hero={hero} items={roster.items} />}
+                    {tab === 'guides' && (
+                        <GuidesTab feed={tabFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} posts={newsFeed.bodies.posts} />
+                    )}
+                    {tab === 'lore' && <LoreTab feed={tabFeed} hero={hero} />}
+                    {tab === 'myStats' && <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />}
+                </TabContent>
             </CollapsingLayout>
         </Screen>
     );

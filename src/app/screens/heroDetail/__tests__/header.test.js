@@ -1,8 +1,19 @@
 import {screen} from '@testing-library/react-native';
+import {MetaScreen} from '#app/screens/meta/MetaScreen.js';
 import {getMetaKey, HEROES_KEY} from '#core/feed/feedKeys.js';
 import {starredHeroesRecord} from '#core/heroes/starredHeroesRecord.js';
 import {metaFiltersRecord} from '#core/meta/metaFiltersRecord.js';
-import {launchApp, pressAndroidBack, pressByRole, pressByTestId, pullToRefresh} from '#test/support/appDriver.js';
+import {
+    advanceTime,
+    dispatchEvent,
+    launchApp,
+    pressAndroidBack,
+    pressButton,
+    pressByRole,
+    pressByTestId,
+    pullToRefresh,
+    setOffline,
+} from '#test/support/appDriver.js';
 import {createHero, createMetaStat, createRoster} from '#test/support/factories.js';
 import {createDeviceWithBodies, getQueriesWithin, launchHeroDetail} from '#test/support/heroDetailDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
@@ -53,6 +64,46 @@ test('the banner appears when only the statistics fail to refresh', async () => 
     await pullToRefresh('hero-detail-scroll-view');
 
     expect(screen.getByTestId('last-updated-banner')).toBeOnTheScreen();
+});
+
+test('offline, the banner shows the age of the oldest resource on the screen', async () => {
+    const device = await launchHeroDetail('Builds');
+    jest.setSystemTime(Date.now() + 7 * 60 * 60 * 1000);
+    await launchHeroDetail('Overview', device);
+    await setOffline(device, true);
+
+    await pressByRole('tab', 'Builds');
+
+    expect(getQueriesWithin('hero-detail-screen').getByText(/^Last updated/)).toHaveTextContent(/7 h/);
+});
+
+describe('without a roster', () => {
+    /** Opens Aldric while the first request for the roster is pending. */
+    async function launchWithoutRoster() {
+        const device = createTestDevice();
+        device.feedServer.faultMode = 'timeout';
+        await launchApp(device);
+        await dispatchEvent(screen.UNSAFE_getByType(MetaScreen), 'openHero', 'aldric');
+
+        return device;
+    }
+
+    test('shows a skeleton while it loads', async () => {
+        await launchWithoutRoster();
+
+        expect(getQueriesWithin('hero-detail-screen').getByTestId('skeleton')).toBeOnTheScreen();
+    });
+
+    test('Retry after the timeout shows the hero', async () => {
+        const {feedServer} = await launchWithoutRoster();
+        await advanceTime(10000);
+        expect(getQueriesWithin('hero-detail-screen').getByText('Connect once to load data')).toBeOnTheScreen();
+        feedServer.faultMode = 'none';
+
+        await pressButton('Retry');
+
+        expect(screen.getByTestId('hero-header')).toHaveTextContent(/Aldric/);
+    });
 });
 
 test('Android back leaves the hero from any sub-tab', async () => {

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {BUILDS_KEY, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
-import {advanceTime, launchApp, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
-import {createBuild, createHero, createMatch, createRoster, createSkill} from '#test/support/factories.js';
+import {advanceTime, launchApp, pressButton, pressByRole, pressByTestId, pullToRefresh} from '#test/support/appDriver.js';
+import {createBuild, createHero, createItem, createMatch, createNewsPost, createRoster, createSkill} from '#test/support/factories.js';
 import {createDeviceWithBodies, launchHeroDetail} from '#test/support/heroDetailDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
@@ -49,6 +49,18 @@ test('Builds shows the source, patch, six items, emblem and spell', async () => 
     expect(screen.getByTestId('build-card')).toHaveTextContent(/^Global #1 AldricPatch 2\.4(Swift [a-z]+){6}EmblemGuardianSpellBlink$/);
 });
 
+test.each([
+    ['Gale Edge', '16%'],
+    ['Orb of Haste', '33%'],
+    ['Stormbringer', '33%'],
+])('Builds gives an item named %s %s of the width', async (name, width) => {
+    const items = createBuild().itemIds.map((id) => createItem({id, name}));
+
+    await launchHeroDetail('Builds', createDeviceWithBodies({[HEROES_KEY]: createRoster({heroes: [createHero()], items})}));
+
+    expect(screen.getAllByTestId('build-item')[0]).toHaveStyle({width});
+});
+
 test('Builds keeps the slots of items that the roster lacks', async () => {
     await launchHeroDetail('Builds', createDeviceWithBodies({[HEROES_KEY]: createRoster({heroes: [createHero()]})}));
 
@@ -66,6 +78,45 @@ test('Builds goes from a skeleton to "Connect once to load data" when its first 
     await advanceTime(10000);
 
     expect(screen.getByText('Connect once to load data')).toBeOnTheScreen();
+});
+
+test.each([
+    ['Overview', []],
+    ['Builds', [BUILDS_KEY]],
+    ['Guides', [GUIDES_KEY, NEWS_KEY]],
+])('%s does not load the resources of other sub-tabs', async (tabName, expectedKeys) => {
+    const {feedServer} = await launchHeroDetail(tabName);
+
+    expect([BUILDS_KEY, GUIDES_KEY, NEWS_KEY].filter((feedKey) => feedServer.listRequests(feedKey).length > 0)).toEqual(expectedKeys);
+});
+
+test('Guides shows the guides before the related news has loaded', async () => {
+    const {services} = await launchHeroDetail();
+    const {fetchResource} = services.feedClient;
+    services.feedClient.fetchResource = (feedKey, etag) => (feedKey === NEWS_KEY ? new Promise(() => {}) : fetchResource(feedKey, etag));
+
+    await pressByRole('tab', 'Guides');
+
+    expect(screen.getByText('Holding the line')).toBeOnTheScreen();
+    expect(screen.queryByText('Related news')).not.toBeOnTheScreen();
+});
+
+test('Guides does not load the news while the guides are loading', async () => {
+    const {feedServer} = await launchHeroDetail();
+    feedServer.faultMode = 'timeout';
+
+    await pressByRole('tab', 'Guides');
+
+    expect(feedServer.listRequests(NEWS_KEY)).toEqual([]);
+});
+
+test('pull-to-refresh on Guides reloads the related news', async () => {
+    const {feedServer} = await launchHeroDetail('Guides');
+    feedServer.bodies.set(NEWS_KEY, [createNewsPost({title: 'Patch 2.5 notes', heroIds: ['aldric']})]);
+
+    await pullToRefresh('hero-detail-scroll-view');
+
+    expect(screen.getByText('Patch 2.5 notes')).toBeOnTheScreen();
 });
 
 test('Guides opens a related news post', async () => {

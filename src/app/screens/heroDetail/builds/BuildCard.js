@@ -1,12 +1,12 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '#app/components/Badge.js';
+import {Caption} from '#app/components/Caption.js';
 import {Icon} from '#app/components/Icon.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Divider} from '#app/components/layout/Divider.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {Caption} from '../Caption.js';
 import {BuildItems} from './BuildItems.js';
 
 export function BuildCard({build: {sourceLabel, patch, items, emblem, spell}}) {

@@ -1,19 +1,19 @@
 import Package from 'lucide-react-native/icons/package';
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {FeedImage} from '#app/components/feed/FeedImage.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
-import {Caption} from '../Caption.js';
 
-/** A word of this length does not fit in one of six columns. */
-const LONG_WORD_PATTERN = /\S{9}/;
+/** One or two words of up to eight characters, which is what fits in one of six columns. */
+const SHORT_NAME_PATTERN = /^\S{1,8}( \S{1,8})?$/;
 
 /** The six items in one row or, when their names need wider columns, in two. A null item is unknown. */
 export function BuildItems({items}) {
     const names = items.map((item) => item?.name ?? 'Unknown item');
-    const hasTwoRows = useIsCompact() || names.some((name) => LONG_WORD_PATTERN.test(name));
+    const hasTwoRows = useIsCompact() || !names.every((name) => SHORT_NAME_PATTERN.test(name));
 
-    // In one row, a name breaks after its first word, so that it cannot run into the next name.
+    // In one row, each word has its own line, so that adjacent names cannot touch.
     return (
         <View style={styles.grid}>
             {items.map((item, itemIndex) => (

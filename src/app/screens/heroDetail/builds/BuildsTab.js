@@ -3,7 +3,6 @@ import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {listHeroBuilds} from '#core/heroDetail/heroContent.js';
 import {CardSkeleton} from '../CardSkeleton.js';
 import {EmptyTab} from '../EmptyTab.js';
-import {TabContent} from '../TabContent.js';
 import {BuildCard} from './BuildCard.js';
 
 export function BuildsTab({hero, items, feed}) {
@@ -18,10 +17,8 @@ export function BuildsTab({hero, items, feed}) {
     }
 
     return (
-        <TabContent>
-            <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={2} height={196} />}>
-                {renderBuilds}
-            </FeedContent>
-        </TabContent>
+        <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={2} height={196} />}>
+            {renderBuilds}
+        </FeedContent>
     );
 }

@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Touchable} from '#app/components/controls/Touchable.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Icon} from '#app/components/Icon.js';
@@ -10,7 +11,6 @@ import {tintColor} from '#app/theme/colors.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {formatGuideDetails} from '#core/guides/guideLabels.js';
-import {Caption} from '../Caption.js';
 
 const THUMBNAIL_SIZE = 56;
 

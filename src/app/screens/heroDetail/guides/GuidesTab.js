@@ -7,11 +7,11 @@ import {listHeroGuides, listHeroNews} from '#core/heroDetail/heroContent.js';
 import {CardSkeleton} from '../CardSkeleton.js';
 import {EmptyTab} from '../EmptyTab.js';
 import {NoticeCard} from '../NoticeCard.js';
-import {TabContent} from '../TabContent.js';
 import {GuideRow} from './GuideRow.js';
 
-export function GuidesTab({hero, feed, onOpenGuide, onOpenPost}) {
-    function renderGuides({guides, posts}) {
+/** `posts` is null until the news has loaded. */
+export function GuidesTab({hero, feed, posts, onOpenGuide, onOpenPost}) {
+    function renderGuides({guides}) {
         const heroGuides = listHeroGuides(guides, hero.id);
         const heroPosts = listHeroNews(posts ?? [], hero.id);
         const emptyMessage = `Articles and videos for ${hero.name} haven’t been published.`;
@@ -47,10 +47,8 @@ export function GuidesTab({hero, feed, onOpenGuide, onOpenPost}) {
     }
 
     return (
-        <TabContent>
-            <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={3} height={80} />}>
-                {renderGuides}
-            </FeedContent>
-        </TabContent>
+        <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={3} height={80} />}>
+            {renderGuides}
+        </FeedContent>
     );
 }

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '#app/components/Badge.js';
+import {Caption} from '#app/components/Caption.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {TierBadge} from '#app/components/heroes/TierBadge.js';
 import {Text} from '#app/components/Text.js';
@@ -9,7 +10,6 @@ import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {formatCalendarDate} from '#core/format/dates.js';
 import {formatLane} from '#core/heroDetail/heroContent.js';
 import {buildMetaRows} from '#core/meta/metaRows.js';
-import {Caption} from '../Caption.js';
 import {HeroRates} from './HeroRates.js';
 
 export const PORTRAIT_SIZE = 96;

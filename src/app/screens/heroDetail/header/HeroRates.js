@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '#app/components/Badge.js';
+import {Caption} from '#app/components/Caption.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
 import {Statistic} from '#app/components/Statistic.js';
 import {SPACING} from '#app/theme/metrics.js';
@@ -7,7 +8,6 @@ import {getWinRateColor} from '#app/theme/valueColors.js';
 import {RATE_KEYS} from '#core/feed/enums.js';
 import {RATE_LABELS} from '#core/format/labels.js';
 import {formatRate} from '#core/format/numbers.js';
-import {Caption} from '../Caption.js';
 
 const EXPLANATION =
     'Win rate is the share of its matches that this hero wins; pick and ban rate show how often it is chosen or blocked. ' +

@@ -6,7 +6,6 @@ import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {listLoreParagraphs} from '#core/heroDetail/heroContent.js';
 import {EmptyTab} from '../EmptyTab.js';
-import {TabContent} from '../TabContent.js';
 
 export function LoreTab({hero, feed}) {
     const paragraphs = listLoreParagraphs(hero.lore);
@@ -16,21 +15,19 @@ export function LoreTab({hero, feed}) {
     }
 
     return (
-        <TabContent>
-            <Card style={styles.card}>
-                <View style={styles.header}>
-                    <Icon color="accent" icon={ScrollText} />
-                    <Text role="heading" style={styles.title} variant="title">
-                        The story of {hero.name}
-                    </Text>
-                </View>
-                {paragraphs.map((paragraph, paragraphIndex) => (
-                    <Text key={paragraphIndex} variant="paragraph">
-                        {paragraph}
-                    </Text>
-                ))}
-            </Card>
-        </TabContent>
+        <Card style={styles.card}>
+            <View style={styles.header}>
+                <Icon color="accent" icon={ScrollText} />
+                <Text role="heading" style={styles.title} variant="title">
+                    The story of {hero.name}
+                </Text>
+            </View>
+            {paragraphs.map((paragraph, paragraphIndex) => (
+                <Text key={paragraphIndex} variant="paragraph">
+                    {paragraph}
+                </Text>
+            ))}
+        </Card>
     );
 }
 

@@ -3,12 +3,12 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Swords from 'lucide-react-native/icons/swords';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Icon} from '#app/components/Icon.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {listHeroMatchups} from '#core/heroDetail/heroMatchups.js';
-import {Caption} from '../Caption.js';
 import {NoticeCard} from '../NoticeCard.js';
 import {MatchupRow} from './MatchupRow.js';
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Touchable} from '#app/components/controls/Touchable.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {Caption} from '../Caption.js';
 import {describePairScore, PairScore} from './PairScore.js';
 
 export function MatchupRow({matchup, onPress}) {

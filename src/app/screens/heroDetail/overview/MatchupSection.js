@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Section} from '#app/components/layout/Section.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {Caption} from '../Caption.js';
 import {SectionFeedContent} from '../SectionFeedContent.js';
 
 const EXPLANATION =

@@ -1,7 +1,6 @@
+import {Caption} from '#app/components/Caption.js';
 import {Section} from '#app/components/layout/Section.js';
-import {Caption} from '../Caption.js';
 import {SectionFeedContent} from '../SectionFeedContent.js';
-import {TabContent} from '../TabContent.js';
 import {HeroProfile} from './HeroProfile.js';
 import {MatchupLists} from './MatchupLists.js';
 import {MatchupSection} from './MatchupSection.js';
@@ -12,7 +11,7 @@ export function OverviewTab({hero, heroes, statistics, trendsFeed, onOpenHero}) 
     const {statsFilterLabel, matrixFeed, matrixFilterLabel} = statistics;
 
     return (
-        <TabContent>
+        <>
             <HeroProfile hero={hero} />
             <Section accessory={<Caption>{statsFilterLabel}</Caption>} label="Trend" testID="trend-section">
                 <SectionFeedContent feed={trendsFeed} skeletonHeight={260}>
@@ -22,6 +21,6 @@ export function OverviewTab({hero, heroes, statistics, trendsFeed, onOpenHero}) 
             <MatchupSection feed={matrixFeed} filterLabel={matrixFilterLabel} label="Matchups">
                 {(matrix) => <MatchupLists filterLabel={matrixFilterLabel} hero={hero} heroes={heroes} matrix={matrix} onOpenHero={onOpenHero} />}
             </MatchupSection>
-        </TabContent>
+        </>
     );
 }

@@ -5,7 +5,6 @@ import {Section} from '#app/components/layout/Section.js';
 import {listHeroCombos, listHeroSkills} from '#core/heroDetail/heroContent.js';
 import {EmptyTab} from '../EmptyTab.js';
 import {NoticeCard} from '../NoticeCard.js';
-import {TabContent} from '../TabContent.js';
 import {ComboCard} from './ComboCard.js';
 import {SkillRow} from './SkillRow.js';
 
@@ -19,7 +18,7 @@ export function SkillsTab({hero, feed}) {
     }
 
     return (
-        <TabContent>
+        <>
             {skills.length > 0 && (
                 <Section label="Skills">
                     <ListCard>
@@ -35,6 +34,6 @@ export function SkillsTab({hero, feed}) {
                     <ComboCard combo={combo} key={combo.id} />
                 ))}
             </Section>
-        </TabContent>
+        </>
     );
 }

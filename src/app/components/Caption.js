@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Text} from '#app/components/Text.js';
+import {Text} from './Text.js';
 
 /** Secondary text that wraps inside a row. */
 export function Caption({style, ...textProps}) {
