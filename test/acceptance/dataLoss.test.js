@@ -148,6 +148,21 @@ test('a corrupt newest file does not lose the match that was saved last', async 
     expect(await readMatchesAfterRestart(device)).toEqual([...SAVED_MATCHES, NEW_MATCH]);
 });
 
+test.each([
+    ['"kills":1', '"kilxs":1'],
+    ['"kills":1', '"kills":9'],
+    ['"schemaVersion":1', '"schemaVersion":3'],
+])('a newest file in which %s became %s loses no match', async (originalText, corruptText) => {
+    const device = await createDevice();
+    const path = listLogPaths(device).at(-1);
+    const text = atob(await device.fileSystem.readFile(path, 'base64'));
+
+    await device.fileSystem.writeFile(path, btoa(text.replace(originalText, corruptText)), 'base64');
+
+    expect(text).toContain(originalText);
+    expect(await readMatchesAfterRestart(device)).toEqual(SAVED_MATCHES);
+});
+
 test.each(['corruptFile', 'makeFileUnreadable'])('after %s on every copy, neither a save nor an import changes a file', async (faultName) => {
     const device = await createDevice();
     const {dispatch} = createStore(device.services);

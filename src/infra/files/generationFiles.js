@@ -1,23 +1,9 @@
-import {encodeJson} from './encodeJson.js';
 import {createPrivateDirectory, deletePath, readBase64} from './fileOperations.js';
 import {formatGenerationPath} from './generationPaths.js';
+import {decodeStorageFile, encodeStorageFile} from './storageFile.js';
 
 const FIRST_GENERATION = 1;
 const RETAINED_GENERATION_COUNT = 2;
-
-/** Returns the value in a file, or `undefined` if the file is truncated or corrupt. */
-function parseFile(base64) {
-    const text = atob(base64);
-
-    try {
-        const value = JSON.parse(text);
-
-        // A truncated number still parses; only the final newline shows that it is complete.
-        return typeof value === 'number' && !text.endsWith('\n') ? undefined : value;
-    } catch {
-        return undefined;
-    }
-}
 
 /**
  * The files of one storage key. A write adds generations and never modifies a file, so process death cannot damage the previous value.
@@ -62,7 +48,7 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
         validGeneration = null;
 
         for (const generation of [...generations].reverse()) {
-            const value = parseFile(await readBase64(fileSystem, getPath(generation)));
+            const value = decodeStorageFile(await readBase64(fileSystem, getPath(generation)));
 
             if (value !== undefined) {
                 validGeneration = generation;
@@ -72,7 +58,7 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
         }
 
         if (generations.some((generation) => generation !== FIRST_GENERATION)) {
-            throw new Error(`No generation of storage key "${key}" contains valid JSON`);
+            throw new Error(`No generation of storage key "${key}" matches its checksum`);
         }
 
         // An invalid first generation with no successor is an interrupted first write: the key never had a value.
@@ -87,7 +73,7 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
             await readValue();
         }
 
-        const base64 = encodeJson(value);
+        const base64 = encodeStorageFile(value);
         const nextGeneration = generations.length === 0 ? FIRST_GENERATION : generations.at(-1) + 1;
         const newGenerations = Array.from({length: copyCount}, (_, copyIndex) => nextGeneration + copyIndex);
 
