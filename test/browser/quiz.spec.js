@@ -1,6 +1,7 @@
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
+import {FEEDBACK_DURATIONS_MS, QUESTION_DURATION_MS} from '#core/quiz/quizRules.js';
 import {expect, test} from './support/fixtures.js';
-import {answerLaneQuestion, expireQuestion, finishFeedback, freezeClock, openGame, startQuiz} from './support/gameSteps.js';
+import {answerLaneQuestion, finishFeedback, freezeClock, openGame, startQuiz} from './support/gameSteps.js';
 
 test.beforeEach(({page}) => freezeClock(page));
 
@@ -22,10 +23,7 @@ test('acceptance check 11: an unanswered 10-question Portrait quiz scores 0/10 a
     await openGame(page, 'QuizSetup');
     await startQuiz(page, 'Portrait');
 
-    for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
-        await expireQuestion({app, page});
-        await finishFeedback({app, page});
-    }
+    await app.advanceClock(10 * (QUESTION_DURATION_MS + FEEDBACK_DURATIONS_MS.timeout));
 
     await expect(page.getByTestId('quiz-score')).toHaveText('0/10');
     await expect(page.getByTestId('quiz-best-score')).toContainText('6/10');

@@ -40,16 +40,8 @@ function addResponse(round, response, time) {
     return {...round, responses: [...round.responses, response], timer: {remainingMs: FEEDBACK_DURATIONS_MS[response.outcome], measuredAt: time}};
 }
 
-/** Runs the timer up to `time`, resuming it if it is paused. At zero, an open question times out, and feedback gives way to the next question. */
-export function advanceTimer(round, time) {
-    // The lower bound keeps a clock that was set back from adding time.
-    const elapsedMs = Math.max(time - (round.timer.measuredAt ?? time), 0);
-    const remainingMs = round.timer.remainingMs - elapsedMs;
-
-    if (remainingMs > 0) {
-        return {...round, timer: {remainingMs, measuredAt: time}};
-    }
-
+/** Times out an open question, or ends its feedback. */
+function expireTimer(round, time) {
     if (getCurrentResponse(round) === null) {
         return addResponse(round, {outcome: 'timeout', optionIndex: null}, time);
     }
@@ -59,6 +51,20 @@ export function advanceTimer(round, time) {
     }
 
     return {...round, questionIndex: round.questionIndex + 1, timer: {remainingMs: QUESTION_DURATION_MS, measuredAt: time}};
+}
+
+/** Runs the timer up to `time`, resuming it if it is paused. Applies every expiry on the way, so the result does not depend on the tick rate. */
+export function advanceTimer(round, time) {
+    if (round.isFinished) {
+        return round;
+    }
+
+    // The lower bound keeps a clock that was set back from adding time.
+    const elapsedMs = Math.max(time - (round.timer.measuredAt ?? time), 0);
+    const remainingMs = round.timer.remainingMs - elapsedMs;
+    const expiryTime = time + remainingMs;
+
+    return remainingMs > 0 ? {...round, timer: {remainingMs, measuredAt: time}} : advanceTimer(expireTimer(round, expiryTime), time);
 }
 
 export function pauseTimer(round) {
@@ -72,7 +78,7 @@ export function answerQuestion(round, {optionIndex, time}) {
     }
 
     const advancedRound = advanceTimer(round, time);
-    const hasTimedOut = getCurrentResponse(advancedRound) !== null;
+    const hasTimedOut = advancedRound.responses.length > round.responses.length;
     const outcome = optionIndex === round.questions[round.questionIndex].answerIndex ? 'correct' : 'wrong';
 
     return hasTimedOut ? advancedRound : addResponse(round, {outcome, optionIndex}, time);

@@ -32,8 +32,18 @@ test('keeps counting down after the clock is set back', () => {
     expect(advanceTimer(advanceTimer(STARTED_ROUND, -60_000), -59_000).timer.remainingMs).toBe(19_000);
 });
 
-test('loses only one question when the clock jumps forward', () => {
-    expect(advanceTimer(STARTED_ROUND, 3_600_000).responses).toHaveLength(1);
+test('applies every expiry between two ticks', () => {
+    const round = advanceTimer(STARTED_ROUND, 20_000 + FEEDBACK_DURATIONS_MS.timeout + 5000);
+
+    expect(round).toMatchObject({questionIndex: 1, responses: [{outcome: 'timeout'}], timer: {remainingMs: 15_000}});
+});
+
+test('finishes in one tick that follows the last deadline', () => {
+    expect(advanceTimer(STARTED_ROUND, 3_600_000)).toMatchObject({isFinished: true, responses: [{outcome: 'timeout'}, {outcome: 'timeout'}]});
+});
+
+test('does not apply a late answer to the next question', () => {
+    expect(answerQuestion(STARTED_ROUND, {optionIndex: 2, time: 30_000}).responses).toEqual([{outcome: 'timeout', optionIndex: null}]);
 });
 
 test('gives the next question its full time after the feedback', () => {

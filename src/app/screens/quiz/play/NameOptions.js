@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
-import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {getOptionStatus} from '#core/quiz/quizRound.js';
 import {OptionButton} from './OptionButton.js';

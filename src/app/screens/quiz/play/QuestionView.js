@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {ScrollContent} from '#app/components/layout/ScrollContent.js';
 import {Text} from '#app/components/Text.js';
-import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {MODE_TEXTS, OUTCOME_LABELS} from '#core/quiz/quizLabels.js';
 import {Clue} from './Clue.js';

@@ -15,7 +15,7 @@ import {EntranceView} from '#app/components/EntranceView.js';
 import {IconArtwork} from '#app/components/IconArtwork.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
-import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 
 const POSITION_ARTWORK = {

@@ -7,7 +7,7 @@ import {Divider} from '#app/components/layout/Divider.js';
 import {Statistic} from '#app/components/Statistic.js';
 import {Text} from '#app/components/Text.js';
 import {useRecord} from '#app/hooks/useRecord.js';
-import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {MISSING_VALUE} from '#core/format/numbers.js';
 import {describeScore, formatQuizScore, MODE_TEXTS} from '#core/quiz/quizLabels.js';

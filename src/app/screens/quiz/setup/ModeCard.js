@@ -13,7 +13,7 @@ import {Icon} from '#app/components/Icon.js';
 import {IconArtwork} from '#app/components/IconArtwork.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
-import {useIsShortWindow} from '#app/screens/heroPicker/useIsShortWindow.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {OPACITY, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {formatQuizScore, MODE_TEXTS} from '#core/quiz/quizLabels.js';
