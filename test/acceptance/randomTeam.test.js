@@ -18,7 +18,6 @@ test('acceptance check 10: after an offline relaunch, Random Team shows the bann
 test('acceptance check 12: with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async () => {
     await launchGame('RandomTeam');
     await pressByRole('switch', 'One per lane');
-    await pressButton('Generate');
     const previousHeroes = listTeamHeroes();
 
     await pressElement(getLockCheckbox(previousHeroes[2]));

@@ -23,7 +23,6 @@ test('acceptance check 12: with one per lane, the locked hero stays and the othe
     await app.launch();
     await openGame(page, 'RandomTeam');
     await page.getByRole('switch', {name: 'One per lane'}).click();
-    await generateTeams(page);
     await toggleLock(page, 0, 2);
     const previousNames = await listTeamNames(page, 0);
 

@@ -77,16 +77,21 @@ test('random team', async ({app, page, captureScreen}) => {
     await app.launch();
     await openGame(page, 'RandomTeam');
     await captureScreen('games-team-initial');
-    await generateTeams(page);
-    await captureScreen('games-team-any-lane');
     await page.getByRole('switch', {name: 'One per lane'}).click();
     await generateTeams(page);
     await toggleLock(page, 0, 2);
     await captureScreen('games-team');
     await page.getByRole('radio', {name: 'Two teams'}).click();
-    await captureScreen('games-team-second-empty');
-    await generateTeams(page);
     await captureScreen('games-team-two');
+});
+
+test('random team with too few heroes for two teams', async ({app, page, captureScreen}) => {
+    await replaceHeroes({app, page}, (heroes) => heroes.slice(0, 7));
+    await app.launch();
+    await openGame(page, 'RandomTeam');
+    await page.getByRole('radio', {name: 'Two teams'}).click();
+    await generateTeams(page);
+    await captureScreen('games-team-second-empty');
 });
 
 test('games with the longest names and broken images', async ({app, page, captureScreen}) => {

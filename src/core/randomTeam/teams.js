@@ -24,6 +24,11 @@ export function resolveTeam(storedTeam, heroes) {
     });
 }
 
+/** @returns {Slot[][]} */
+export function resolveVisibleTeams({options, storedTeams}, heroes) {
+    return storedTeams.slice(0, options.teamCount).map((storedTeam) => resolveTeam(storedTeam, heroes));
+}
+
 /** @returns {StoredSlot[]} */
 export function serializeTeam(team) {
     return team.map(({hero, isLocked}) => ({heroId: hero?.id ?? null, isLocked}));

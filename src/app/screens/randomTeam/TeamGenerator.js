@@ -1,4 +1,5 @@
 import Dices from 'lucide-react-native/icons/dices';
+import {useLayoutEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '#app/components/controls/Button.js';
@@ -7,10 +8,10 @@ import {ActionFooter} from '#app/components/layout/ActionFooter.js';
 import {ScrollContent} from '#app/components/layout/ScrollContent.js';
 import {Notice} from '#app/components/Notice.js';
 import {selectRandomTeam, toggleLock} from '#app/store/randomTeam/randomTeamSlice.js';
-import {changeTeamOptions, rerollTeams} from '#app/store/randomTeam/randomTeamThunks.js';
+import {changeTeamOptions, fillOpenSlots, rerollTeams} from '#app/store/randomTeam/randomTeamThunks.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {describeSlotConflict} from '#core/randomTeam/teamMessages.js';
-import {resolveTeam} from '#core/randomTeam/teams.js';
+import {resolveVisibleTeams} from '#core/randomTeam/teams.js';
 import {TeamColumn} from './TeamColumn.js';
 import {TEAM_HEADINGS} from './teamHeadings.js';
 import {TeamOptionsForm} from './TeamOptionsForm.js';
@@ -22,7 +23,12 @@ function describeTeam(team, teamIndex) {
 export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
     const dispatch = useDispatch();
     const {options, storedTeams, failureMessage} = useSelector(selectRandomTeam);
-    const teams = storedTeams.slice(0, options.teamCount).map((storedTeam) => resolveTeam(storedTeam, heroes));
+    const teams = resolveVisibleTeams({options, storedTeams}, heroes);
+
+    // A layout effect, so that the first frame already has a team.
+    useLayoutEffect(() => {
+        dispatch(fillOpenSlots(heroes));
+    }, [dispatch, heroes]);
 
     function rerollAndAnnounce() {
         const newTeams = dispatch(rerollTeams({teams, heroes, options}));

@@ -1,10 +1,21 @@
 import {arrangeTeam} from '#core/randomTeam/arrangeTeam.js';
+import {completeTeams} from '#core/randomTeam/completeTeams.js';
 import {generateTeams} from '#core/randomTeam/generateTeams.js';
 import {describeGenerationFailure} from '#core/randomTeam/teamMessages.js';
-import {resolveTeam, serializeTeam} from '#core/randomTeam/teams.js';
+import {resolveTeam, resolveVisibleTeams, serializeTeam} from '#core/randomTeam/teams.js';
 import {replaceTeams, selectRandomTeam, setFailureMessage, updateTeamOptions} from './randomTeamSlice.js';
 
-/** Switching "one per lane" on also moves the current heroes to their lanes. */
+/** Rolls the visible slots that are empty or break an option, so that the player always has a lineup to lock from. */
+export function fillOpenSlots(heroes) {
+    return (dispatch, getState, {randomSource}) => {
+        const {options, storedTeams} = selectRandomTeam(getState());
+        const teams = completeTeams({teams: resolveVisibleTeams({options, storedTeams}, heroes), heroes, options}, randomSource);
+
+        dispatch(replaceTeams(teams.map(serializeTeam)));
+    };
+}
+
+/** Also fits the current teams to the new options. Switching "one per lane" on first moves their heroes to their lanes. */
 export function changeTeamOptions(changes, heroes) {
     return (dispatch, getState) => {
         dispatch(updateTeamOptions(changes));
@@ -14,6 +25,8 @@ export function changeTeamOptions(changes, heroes) {
 
             dispatch(replaceTeams(teams.map(arrangeTeam).map(serializeTeam)));
         }
+
+        dispatch(fillOpenSlots(heroes));
     };
 }
 

@@ -3,6 +3,7 @@ import {createHero} from '#test/support/factories.js';
 import {FIXTURE_HEROES} from '#test/support/feedFixture.js';
 import {LANES} from '../../feed/enums.js';
 import {arrangeTeam} from '../arrangeTeam.js';
+import {completeTeams} from '../completeTeams.js';
 import {generateTeams} from '../generateTeams.js';
 import {describeGenerationFailure, describeSlotConflict} from '../teamMessages.js';
 import {DEFAULT_TEAM_OPTIONS, resolveTeam} from '../teams.js';
@@ -90,4 +91,28 @@ test('labels a hero in both teams while duplicates are not allowed', () => {
 
 test('empties and unlocks the slot of a hero that left the roster', () => {
     expect(resolveTeam([{heroId: 'removed', isLocked: true}], FIXTURE_HEROES)).toEqual([{hero: null, isLocked: false}]);
+});
+
+describe('completeTeams', () => {
+    function completeTeam(team, heroes = [...LANE_HEROES, SECOND_MID_HERO]) {
+        return completeTeams({teams: [team], heroes, options: LANE_OPTIONS}, createSeededRandomSource(1))[0];
+    }
+
+    test('fills the empty slots and keeps the others', () => {
+        expect(completeTeam(createTeam([null, null, MID_HERO]))).toEqual(createTeam(LANE_HEROES));
+    });
+
+    test('replaces an unlocked hero that is off lane', () => {
+        expect(completeTeam(createTeam([SECOND_MID_HERO, ...LANE_HEROES.slice(1)]))).toEqual(createTeam(LANE_HEROES));
+    });
+
+    test('keeps the locks', () => {
+        expect(completeTeam(createTeam([null, null, MID_HERO], [MID_HERO]))).toEqual(createTeam(LANE_HEROES, [MID_HERO]));
+    });
+
+    test('returns the same team when a slot cannot be filled', () => {
+        const team = createTeam([EXP_HERO]);
+
+        expect(completeTeam(team, [EXP_HERO])).toBe(team);
+    });
 });

@@ -20,6 +20,16 @@ test('starts with both toggles off', async () => {
     expect(screen.getAllByRole('switch', {checked: false})).toHaveLength(2);
 });
 
+test('choosing "Two teams" rolls the second team and keeps the first', async () => {
+    await launchGame('RandomTeam');
+    const previousHeroes = listTeamHeroes(0);
+
+    await pressByRole('radio', 'Two teams');
+
+    expect(listTeamHeroes(0)).toEqual(previousHeroes);
+    expect(listTeamHeroes(1)).toHaveLength(5);
+});
+
 test('disables the duplicates toggle for one team', async () => {
     await launchGame('RandomTeam');
 
