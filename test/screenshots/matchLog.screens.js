@@ -88,6 +88,23 @@ test('log match form on a full disk', async ({app, page, captureScreen}) => {
     await captureScreen('matchLog-form-save-failure');
 });
 
+test('editing a match whose deletion is being written', async ({app, page, captureScreen}) => {
+    const match = createMatch();
+    await openMyHeroStats(app, page, createMatchRecords([match]));
+    await page.getByRole('tab', {name: 'Matches'}).click();
+    // Writes report their completion only on the `complete-writes` event.
+    await page.evaluate(() => {
+        Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {set: (listener) => window.addEventListener('complete-writes', listener)});
+    });
+    await page.getByRole('button', {name: /^Options for/}).click();
+    await page.getByRole('button', {name: 'Delete'}).click();
+    await page.getByTestId('confirm-button').click();
+    await page.getByTestId(`match-row-${match.id}`).click();
+    await page.evaluate(() => window.dispatchEvent(new Event('complete-writes')));
+    await expect(page.getByText('Match not found')).toBeVisible();
+    await captureScreen('matchLog-form-not-found');
+});
+
 test('match log while loading', async ({app, page, captureScreen}) => {
     await app.launch();
     await page.getByTestId('tab-more').click();

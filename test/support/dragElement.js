@@ -28,9 +28,9 @@ function findPanResponderView(element) {
 
 /**
  * Sends the responder events of a slow drag by `{deltaX, deltaY}` to the nearest PanResponder around `element`.
- * Resolves with whether that responder claimed the drag.
+ * `isCancelled` ends it as a native scroll does. Resolves with whether that responder claimed the drag.
  */
-export async function dragElement(element, delta) {
+export async function dragElement(element, {isCancelled = false, ...delta}) {
     const view = findPanResponderView(element);
     let isClaimed = false;
 
@@ -48,7 +48,9 @@ export async function dragElement(element, delta) {
     }
 
     if (isClaimed) {
-        act(() => view.props.onResponderRelease(createTouchEvent(STEP_COUNT, delta)));
+        const endTouch = isCancelled ? view.props.onResponderTerminate : view.props.onResponderRelease;
+
+        act(() => endTouch(createTouchEvent(STEP_COUNT, delta)));
     }
 
     await advanceTime(SETTLE_TIME_MS);

@@ -5,12 +5,9 @@ import {useMatchEditor} from '#app/screens/logMatch/useMatchEditor.js';
 import {HeroMatchesScreen} from '#app/screens/matchLog/HeroMatchesScreen.js';
 import {MyHeroStatsScreen} from '#app/screens/matchLog/MyHeroStatsScreen.js';
 import {SettingsScreen} from '#app/screens/settings/SettingsScreen.js';
-import {TASK_SCREEN_OPTIONS} from '../routeOptions.js';
+import {EDGE_BACK_GESTURE_OPTIONS, TASK_SCREEN_OPTIONS} from '../routeOptions.js';
 import {useLeaveConfirmation} from '../useLeaveConfirmation.js';
 import {useOpenHero} from '../useOpenHero.js';
-
-/** From iOS 26, a rightward swipe anywhere goes back. Limiting that gesture to the screen edge lets the same swipe close a row. */
-const SWIPEABLE_LIST_OPTIONS = {fullScreenGestureEnabled: false};
 
 function useEditMatch(navigation) {
     return useCallback((matchId) => navigation.navigate('LogMatch', {matchId}), [navigation]);
@@ -75,8 +72,8 @@ function SettingsRoute({navigation}) {
 }
 
 export const matchLogRoutes = [
-    {name: 'MyHeroStats', component: MyHeroStatsRoute, options: SWIPEABLE_LIST_OPTIONS},
-    {name: 'HeroMatches', component: HeroMatchesRoute, options: SWIPEABLE_LIST_OPTIONS},
+    {name: 'MyHeroStats', component: MyHeroStatsRoute, options: EDGE_BACK_GESTURE_OPTIONS},
+    {name: 'HeroMatches', component: HeroMatchesRoute, options: EDGE_BACK_GESTURE_OPTIONS},
     {name: 'LogMatch', component: LogMatchRoute, options: TASK_SCREEN_OPTIONS},
     {name: 'Settings', component: SettingsRoute},
 ];

@@ -49,6 +49,7 @@ export function useMatchEditor({matchId, heroId, lane, selectedHeroId}) {
 
     const isEditing = matchId !== undefined;
     const match = isEditing ? matchLog.value.find(({id}) => id === matchId) : undefined;
+    const isMatchMissing = isEditing && match === undefined;
     const initialForm = match ? createEditForm(match, heroesById) : createBlankForm({hero: heroesById.get(heroId), lane, today: defaultDate});
     const form = applyFormChanges(initialForm, heroesById.get(selectedHeroId), changes);
     const validateForm = () => validateMatchForm(form, {today: getCalendarDate(clock.getTime()), savedDate: match?.playedOn});
@@ -78,12 +79,12 @@ export function useMatchEditor({matchId, heroId, lane, selectedHeroId}) {
 
     return {
         isEditing,
-        isMatchMissing: isEditing && match === undefined,
+        isMatchMissing,
         logStatus: matchLog.status,
         form,
         errors: saveStatus === 'idle' ? omitBlankFieldErrors(validateForm(), form) : validateForm(),
         saveStatus,
-        hasUnsavedInput: saveStatus !== 'saved' && isFormChanged(initialForm, form),
+        hasUnsavedInput: saveStatus !== 'saved' && !isMatchMissing && isFormChanged(initialForm, form),
         changeField: (field, value) => setChanges((currentChanges) => ({...currentChanges, [field]: value})),
         submitForm,
     };

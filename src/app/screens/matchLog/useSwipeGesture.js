@@ -20,12 +20,15 @@ export function useSwipeGesture({rowId, isOpen, openWidth, onSwipeStart, onSwipe
     const {isMotionReduced} = useTheme();
     const [translateX] = useState(() => new Animated.Value(0));
     const [phase, setPhase] = useState('closed');
+    // Restarts the settling when a drag starts and ends between two renders, which leaves `phase` unchanged.
+    const [releaseCount, setReleaseCount] = useState(0);
     const settledOffset = isOpen ? -openWidth : 0;
 
     const {panHandlers} = useMemo(() => {
-        function endSwipe(event, {dx, vx}) {
+        function endSwipe(shouldOpen) {
             setPhase('released');
-            onSwipeEnd(rowId, settledOffset + dx + vx * VELOCITY_PROJECTION_MS < -openWidth / 2);
+            setReleaseCount((count) => count + 1);
+            onSwipeEnd(rowId, shouldOpen);
         }
 
         return PanResponder.create({
@@ -36,8 +39,9 @@ export function useSwipeGesture({rowId, isOpen, openWidth, onSwipeStart, onSwipe
             },
             onPanResponderMove: (event, {dx}) => translateX.setValue(Math.min(0, Math.max(-openWidth, settledOffset + dx))),
             onPanResponderTerminationRequest: () => false,
-            onPanResponderRelease: endSwipe,
-            onPanResponderTerminate: endSwipe,
+            onPanResponderRelease: (event, {dx, vx}) => endSwipe(settledOffset + dx + vx * VELOCITY_PROJECTION_MS < -openWidth / 2),
+            // The native list cancels the touch when it starts to scroll before the grant reaches it.
+            onPanResponderTerminate: () => endSwipe(false),
         });
     }, [isOpen, onSwipeEnd, onSwipeStart, openWidth, rowId, settledOffset, translateX]);
 
@@ -56,7 +60,7 @@ export function useSwipeGesture({rowId, isOpen, openWidth, onSwipeStart, onSwipe
         });
 
         return () => animation.stop();
-    }, [isMotionReduced, phase, settledOffset, translateX]);
+    }, [isMotionReduced, phase, releaseCount, settledOffset, translateX]);
 
     return {panHandlers, translateX, isDisplaced: phase !== 'closed'};
 }

@@ -130,6 +130,32 @@ test.each([
     expect(await device.readRecord(matchLogRecord)).toEqual([{...match, kills: 9, updatedAt: new Date().toISOString()}]);
 });
 
+describe('a match whose deletion completes during its edit', () => {
+    beforeEach(async () => {
+        const match = createMatch();
+        device = await launchAtRoute('MyHeroStats', await createDeviceWithMatches([match]));
+        device.services.recordStorage.set = () => new Promise((resolve) => setTimeout(resolve, 1000));
+        await pressByRole('tab', 'Matches');
+        await pressButton(/^Options for/);
+        await pressButton('Delete');
+        await pressByTestId('confirm-button');
+        await pressByTestId(`match-row-${match.id}`);
+        await enterText('kills-input', '9');
+        await advanceTime(1000);
+    });
+
+    test('is reported as not found and cannot be saved', () => {
+        expect(screen.getByText('Match not found')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', {name: 'Save'})).not.toBeOnTheScreen();
+    });
+
+    test('"Go back" leaves without a question', async () => {
+        await pressButton('Go back');
+
+        expect(screen.getByText('Log your first match')).toBeOnTheScreen();
+    });
+});
+
 describe('opened from the draft while the log is unreadable', () => {
     beforeEach(async () => {
         device = createTestDevice();

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Animated} from 'react-native';
 import {advanceTime, pressButton} from '#test/support/appDriver.js';
 import {dragElement} from '#test/support/dragElement.js';
 import {createMatches} from '#test/support/matchFixtures.js';
@@ -31,12 +32,28 @@ test.each([
     expect(countOpenRows()).toBe(expectedCount);
 });
 
+test('a swipe that the native list cancels leaves the row closed', async () => {
+    await dragElement(screen.getByTestId(ROW_TEST_ID), {deltaX: -180, isCancelled: true});
+
+    expect(countOpenRows()).toBe(0);
+});
+
 test('a rightward swipe closes an open row', async () => {
     await swipeRowOpen(ROW_TEST_ID);
 
     await dragElement(screen.getByTestId(ROW_TEST_ID), {deltaX: 180});
 
     expect(countOpenRows()).toBe(0);
+});
+
+test('an open row settles after a drag that starts and ends between two renders', async () => {
+    await swipeRowOpen(ROW_TEST_ID);
+    const timingSpy = jest.spyOn(Animated, 'timing');
+
+    // The outer `act` defers every render until the drag has ended.
+    await act(() => dragElement(screen.getByTestId(ROW_TEST_ID), {deltaX: 40}));
+
+    expect(timingSpy).toHaveBeenCalledWith(expect.anything(), expect.objectContaining({toValue: -144}));
 });
 
 test('a tap closes an open row', async () => {
