@@ -149,6 +149,10 @@ describe('Android project', () => {
         expect(mainActivity).toContain(`getMainComponentName(): String = "${appConfig.name}"`);
     });
 
+    test('restyles the navigation bar when the night mode changes', () => {
+        expect(mainActivity).toMatch(/fun onConfigurationChanged[^]+isAppearanceLightNavigationBars = !isNightMode/);
+    });
+
     test('installs the fragment factory before the activity is restored', () => {
         expect(mainActivity).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
     });
