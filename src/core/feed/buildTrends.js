@@ -1,6 +1,14 @@
-import {convertToFixedPoint} from './statistics.js';
+import {FIXED_POINT_SCALE} from './statistics.js';
 
 const TREND_DATE_COUNT = 14;
+
+/** Keeps a product such as 0.5005 × 10000, which is just under 5005 in binary, from losing a unit. */
+const EPSILON = 1e-6;
+
+/** Truncates, because rounding here and again for display would show 0.54046 as 54.1%. */
+function truncateToFixedPoint(rate) {
+    return Math.floor(rate * FIXED_POINT_SCALE + EPSILON);
+}
 
 /**
  * Builds the trends of one rank and region from its rows of any number of data dates.
@@ -18,7 +26,7 @@ export function buildTrends(stats) {
 
         for (const stat of recentStats) {
             if (stat[rateKey] !== null) {
-                rowByHeroId.get(stat.heroId)[dataDates.indexOf(stat.dataDate)] = convertToFixedPoint(stat[rateKey]);
+                rowByHeroId.get(stat.heroId)[dataDates.indexOf(stat.dataDate)] = truncateToFixedPoint(stat[rateKey]);
             }
         }
 

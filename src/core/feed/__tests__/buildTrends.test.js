@@ -1,5 +1,7 @@
+import {formatRate} from '#core/format/numbers.js';
 import {createMetaStat} from '#test/support/factories.js';
 import {buildTrends} from '../buildTrends.js';
+import {FIXED_POINT_SCALE} from '../statistics.js';
 
 test('keeps the newest 14 data dates, oldest first', () => {
     const dataDates = Array.from({length: 16}, (_, index) => `2026-12-${10 + index}`);
@@ -15,4 +17,13 @@ test('has null for a date on which a hero has no row', () => {
         [5100, null],
         [null, 4875],
     ]);
+});
+
+test.each([
+    [0.540464, '54.0%'],
+    [0.5005, '50.1%'],
+])('keeps the displayed value of the rate %p at %s', (winRate, expectedText) => {
+    const [[fixedPointRate]] = buildTrends([createMetaStat({winRate})]).winRate;
+
+    expect(formatRate(fixedPointRate / FIXED_POINT_SCALE)).toBe(expectedText);
 });
