@@ -1,5 +1,8 @@
 import {compareStrings, memoizeByObject} from '../collections.js';
 
+/** A later time has a six-digit year, which would make the stored log invalid. An imported match can have this time. */
+const MAX_TIME = Date.parse('9999-12-31T23:59:59.999Z');
+
 /** Returns `matches` with `fields` as the match `matchId`, added or edited at `time`. */
 export function upsertMatch(matches, matchId, fields, time) {
     const existingMatch = matches.find((match) => match.id === matchId);
@@ -11,7 +14,7 @@ export function upsertMatch(matches, matchId, fields, time) {
     }
 
     // An import keeps the newest `updatedAt`, so an edit must advance it even after the clock was set back.
-    const updatedAt = new Date(Math.max(time, Date.parse(existingMatch.updatedAt) + 1)).toISOString();
+    const updatedAt = new Date(Math.max(time, Math.min(Date.parse(existingMatch.updatedAt) + 1, MAX_TIME))).toISOString();
 
     return matches.map((match) => (match === existingMatch ? {...match, ...fields, updatedAt} : match));
 }

@@ -1,3 +1,4 @@
+import {createMatch} from '#test/support/factories.js';
 import {createMatches, createMatchId} from '#test/support/matchFixtures.js';
 import {removeMatches, sortMatchesByRecency, upsertMatch} from '../matchLog.js';
 
@@ -35,4 +36,10 @@ test('puts the later of two matches with equal timestamps first', () => {
     const matches = createMatches([{}, {}]);
 
     expect(sortMatchesByRecency(matches)).toEqual([matches[1], matches[0]]);
+});
+
+test('an edit does not advance updatedAt beyond the year 9999', () => {
+    const match = createMatch({updatedAt: '9999-12-31T23:59:59.999Z'});
+
+    expect(upsertMatch([match], match.id, {kills: 9}, 0)).toEqual([{...match, kills: 9}]);
 });
