@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {FEEDBACK_DURATIONS_MS} from '#core/quiz/quizRules.js';
 import {quizScoresRecord} from '#core/quiz/quizScoresRecord.js';
 import {advanceTime, finishPrefetch, launchApp, setOffline} from '#test/support/appDriver.js';
-import {launchGame, startQuiz} from '#test/support/gamesDriver.js';
+import {startQuiz} from '#test/support/gamesDriver.js';
+import {launchAtRoute} from '#test/support/matchLogDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
 test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banner and a quiz uses cached portraits', async () => {
@@ -10,7 +11,7 @@ test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banne
 
     await finishPrefetch();
     await setOffline(device, true);
-    await launchGame('QuizSetup', device);
+    await launchAtRoute('QuizSetup', device);
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
 
     await startQuiz('Portrait');
@@ -21,7 +22,7 @@ test('acceptance check 11: an unanswered 10-question Portrait quiz scores 0/10 a
     const device = createTestDevice();
 
     await device.seedRecord(quizScoresRecord, [{mode: 'portrait', length: 10, best: 6, lastPlayed: '2027-01-08T12:00:00.000Z'}]);
-    await launchGame('QuizSetup', device);
+    await launchAtRoute('QuizSetup', device);
     await startQuiz('Portrait');
     await advanceTime(10 * (20_000 + FEEDBACK_DURATIONS_MS.timeout));
 

@@ -1,14 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {LANES} from '#core/feed/enums.js';
 import {finishPrefetch, launchApp, pressButton, pressByRole, pressElement, setOffline} from '#test/support/appDriver.js';
-import {getLockCheckbox, launchGame, listTeamHeroes} from '#test/support/gamesDriver.js';
+import {getLockCheckbox, listTeamHeroes} from '#test/support/gamesDriver.js';
+import {launchAtRoute} from '#test/support/matchLogDriver.js';
 
 test('acceptance check 10: after an offline relaunch, Random Team shows the banner and draws from the cached roster', async () => {
     const device = await launchApp();
 
     await finishPrefetch();
     await setOffline(device, true);
-    await launchGame('RandomTeam', device);
+    await launchAtRoute('RandomTeam', device);
     await pressButton('Generate');
 
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
@@ -16,7 +17,7 @@ test('acceptance check 10: after an offline relaunch, Random Team shows the bann
 });
 
 test('acceptance check 12: with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async () => {
-    await launchGame('RandomTeam');
+    await launchAtRoute('RandomTeam');
     await pressByRole('switch', 'One per lane');
     const previousHeroes = listTeamHeroes();
 

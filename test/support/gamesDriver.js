@@ -3,7 +3,7 @@ import {screen, within} from '@testing-library/react-native';
 import {ABILITY_KEYS} from '#core/feed/enums.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {FEEDBACK_DURATIONS_MS} from '#core/quiz/quizRules.js';
-import {advanceTime, launchApp, pressButton, pressByRole, pressByTestId, pressElement} from './appDriver.js';
+import {advanceTime, pressButton, pressByRole, pressElement} from './appDriver.js';
 import {createRoster} from './factories.js';
 import {FIXTURE_HEROES} from './feedFixture.js';
 import {createTestDevice} from './testDevice.js';
@@ -16,19 +16,6 @@ export function createDeviceWithHeroes(heroes) {
     const device = createTestDevice();
 
     publishHeroes(device, heroes);
-
-    return device;
-}
-
-/**
- * Launches the app, opens the game and returns the device.
- *
- * @param {'QuizSetup' | 'RandomTeam'} routeName
- */
-export async function launchGame(routeName, device = createTestDevice()) {
-    await launchApp(device);
-    await pressByTestId('tab-more');
-    await pressByTestId(`more-${routeName}`);
 
     return device;
 }

@@ -2,12 +2,13 @@ import {screen, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {quizScoresRecord} from '#core/quiz/quizScoresRecord.js';
 import {advanceTime, pressAndroidBack, pressButton, pressElement, setAppState} from '#test/support/appDriver.js';
-import {answerQuestions, findOptions, launchGame, publishHeroes, startQuiz} from '#test/support/gamesDriver.js';
+import {answerQuestions, findOptions, publishHeroes, startQuiz} from '#test/support/gamesDriver.js';
+import {launchAtRoute} from '#test/support/matchLogDriver.js';
 
 const SEVEN_HOURS_MS = 7 * 60 * 60 * 1000;
 
 async function launchQuiz(modeLabel = 'Portrait') {
-    const device = await launchGame('QuizSetup');
+    const device = await launchAtRoute('QuizSetup');
 
     await startQuiz(modeLabel);
 

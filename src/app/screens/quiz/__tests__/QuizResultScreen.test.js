@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {quizScoresRecord} from '#core/quiz/quizScoresRecord.js';
 import {advanceTime, pressAndroidBack, pressButton, pressByTestId} from '#test/support/appDriver.js';
-import {answerQuestions, findOptions, launchGame, startQuiz} from '#test/support/gamesDriver.js';
+import {answerQuestions, findOptions, startQuiz} from '#test/support/gamesDriver.js';
+import {launchAtRoute} from '#test/support/matchLogDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
 let device;
@@ -9,7 +10,7 @@ let device;
 beforeEach(async () => {
     device = createTestDevice();
     await device.seedRecord(quizScoresRecord, [{mode: 'lane', length: 10, best: 6, lastPlayed: '2027-01-08T12:00:00.000Z'}]);
-    await launchGame('QuizSetup', device);
+    await launchAtRoute('QuizSetup', device);
     await startQuiz('Lane');
 });
 
@@ -17,7 +18,7 @@ test('keeps a new best score across a relaunch', async () => {
     await answerQuestions(7);
     expect(screen.getByText('New best score')).toBeOnTheScreen();
 
-    await launchGame('QuizSetup', device);
+    await launchAtRoute('QuizSetup', device);
     expect(screen.getByTestId('quiz-mode-lane')).toHaveTextContent(/7\/10/);
 });
 

@@ -3,11 +3,12 @@ import {AccessibilityInfo} from 'react-native';
 import {LANES} from '#core/feed/enums.js';
 import {pressAndroidBack, pressButton, pressByRole, pressByTestId, pressElement, pullToRefresh, setOffline} from '#test/support/appDriver.js';
 import {FIXTURE_HEROES} from '#test/support/feedFixture.js';
-import {createDeviceWithHeroes, getLockCheckbox, launchGame, listTeamHeroes, publishHeroes} from '#test/support/gamesDriver.js';
+import {createDeviceWithHeroes, getLockCheckbox, listTeamHeroes, publishHeroes} from '#test/support/gamesDriver.js';
+import {launchAtRoute} from '#test/support/matchLogDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
 async function launchWithTeam(heroes = FIXTURE_HEROES) {
-    const device = await launchGame('RandomTeam', createDeviceWithHeroes(heroes));
+    const device = await launchAtRoute('RandomTeam', createDeviceWithHeroes(heroes));
 
     await pressButton('Generate');
 
@@ -15,13 +16,13 @@ async function launchWithTeam(heroes = FIXTURE_HEROES) {
 }
 
 test('starts with both toggles off', async () => {
-    await launchGame('RandomTeam');
+    await launchAtRoute('RandomTeam');
 
     expect(screen.getAllByRole('switch', {checked: false})).toHaveLength(2);
 });
 
 test('choosing "Two teams" rolls the second team and keeps the first', async () => {
-    await launchGame('RandomTeam');
+    await launchAtRoute('RandomTeam');
     const previousHeroes = listTeamHeroes(0);
 
     await pressByRole('radio', 'Two teams');
@@ -31,7 +32,7 @@ test('choosing "Two teams" rolls the second team and keeps the first', async () 
 });
 
 test('disables the duplicates toggle for one team', async () => {
-    await launchGame('RandomTeam');
+    await launchAtRoute('RandomTeam');
 
     expect(screen.getByRole('switch', {name: 'Allow duplicates across teams'})).toBeDisabled();
 });
@@ -61,7 +62,7 @@ test('fills two teams from five heroes once duplicates are allowed', async () =>
 });
 
 test('keeps a lock of the second team through a re-roll of one team', async () => {
-    await launchGame('RandomTeam');
+    await launchAtRoute('RandomTeam');
     await pressByRole('radio', 'Two teams');
     await pressButton('Generate');
     const [lockedHero] = listTeamHeroes(1);
@@ -151,7 +152,7 @@ test('opens a hero from its portrait', async () => {
 });
 
 test('shows an empty state for an empty roster', async () => {
-    await launchGame('RandomTeam', createDeviceWithHeroes([]));
+    await launchAtRoute('RandomTeam', createDeviceWithHeroes([]));
 
     expect(screen.getByText('No heroes yet')).toBeOnTheScreen();
 });
@@ -160,7 +161,7 @@ test('asks to connect when the roster is neither cached nor reachable', async ()
     const device = createTestDevice();
 
     await setOffline(device, true);
-    await launchGame('RandomTeam', device);
+    await launchAtRoute('RandomTeam', device);
 
     expect(screen.getByText('Connect once to load data')).toBeOnTheScreen();
 });
