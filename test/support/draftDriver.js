@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {buildMatchupMatrix} from '#core/feed/buildMatchupMatrix.js';
 import {getMatrixKey, getMetaKey} from '#core/feed/feedKeys.js';
-import {launchApp, pressByTestId} from './appDriver.js';
+import {advanceTime, launchApp, pressByTestId, pressElement} from './appDriver.js';
 import {createDraft} from './draftFactories.js';
 import {createMatchupStat, createMetaStat} from './factories.js';
 import {createTestDevice} from './testDevice.js';
@@ -40,6 +40,13 @@ export async function pressTiles(heroIds) {
     for (const heroId of heroIds) {
         await pressByTestId(`hero-tile-${heroId}`);
     }
+}
+
+/** Presses twice within 150 ms. `getElement` runs for each press, because the first one can replace the element at that position. */
+export async function doubleTapElement(getElement) {
+    await pressElement(getElement());
+    await advanceTime(150);
+    await pressElement(getElement());
 }
 
 /** Returns the hero ids of the visible elements whose test id is `testIdPrefix` followed by a hero id. */

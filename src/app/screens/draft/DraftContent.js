@@ -18,12 +18,14 @@ import {DraftFilters} from './DraftFilters.js';
 import {DraftSkeleton} from './DraftSkeleton.js';
 import {SuggestionResults} from './suggestions/SuggestionResults.js';
 import {SuggestionTabs} from './suggestions/SuggestionTabs.js';
+import {useDoubleTapGuard} from './useDoubleTapGuard.js';
 import {useDraftData} from './useDraftData.js';
 import {useLineupEditor} from './useLineupEditor.js';
 
 export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onOpenAnalysis, onOpenHero, onLogMatch}) {
     const {feed, region, heroes, teams, input} = useDraftData(draft);
     const editor = useLineupEditor(heroes);
+    const addSuggestion = useDoubleTapGuard(editor.addAlly);
     const updateDraft = useRecordUpdater(draftRecord);
     const showToast = useToast();
 
@@ -69,7 +71,7 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
                 draft={draft}
                 feed={feed}
                 input={input}
-                onAdd={editor.addAlly}
+                onAdd={addSuggestion}
                 onClearFilters={() => updateDraft({lane: null, isMyHeroesOnly: false})}
                 onOpenHero={onOpenHero}
                 region={region}

@@ -4,7 +4,7 @@ import {useToast} from '#app/components/overlays/ToastProvider.js';
 import {useRecordUpdater} from '#app/hooks/useRecord.js';
 import {selectRecordValue} from '#app/store/records/recordsSlice.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
-import {addHero, EMPTY_LINEUP, isSideFull, removeHero, removeUnknownHeroes, replaceHero} from '#core/draft/lineup.js';
+import {addHero, EMPTY_LINEUP, isLineupEmpty, isSideFull, removeHero, removeUnknownHeroes, replaceHero} from '#core/draft/lineup.js';
 
 const FULL_SIDE_MESSAGES = {
     ally: 'Your team is full. Remove an ally first.',
@@ -49,6 +49,11 @@ export function useLineupEditor(heroes) {
             removeHero: (heroId) => setLineup(removeHero(getLineup(), heroId)),
             resetLineup() {
                 const previousLineup = getLineup();
+
+                // A second tap can arrive before the button is disabled, and its Undo would restore an empty lineup.
+                if (isLineupEmpty(previousLineup)) {
+                    return;
+                }
 
                 setLineup(EMPTY_LINEUP);
                 showToast({message: 'Draft cleared', actionLabel: 'Undo', onAction: () => setLineup(previousLineup)});

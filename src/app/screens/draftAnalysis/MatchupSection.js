@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Section} from '#app/components/layout/Section.js';
@@ -7,7 +8,6 @@ import {SPACING} from '#app/theme/metrics.js';
 import {buildMatchupRows} from '#core/draft/analysis.js';
 import {getSampleCaption} from '#core/draft/draftLabels.js';
 import {isMatrixEmpty} from '#core/draft/pairScores.js';
-import {Caption} from '../draft/Caption.js';
 import {MatchupCell} from './MatchupCell.js';
 import {MessageCard} from './MessageCard.js';
 
@@ -28,9 +28,10 @@ export function MatchupSection({matrix, teams, filterName}) {
     }
 
     const rows = buildMatchupRows(matrix, teams);
+    const sampleCaption = getSampleCaption(matrix, rows);
 
     return (
-        <Section accessory={<Caption text={getSampleCaption(matrix, rows) ?? '+ favours your ally'} />} label="Matchups">
+        <Section accessory={<Caption>+ favours your ally</Caption>} label="Matchups">
             <Card style={styles.grid} testID="matchup-grid">
                 <View style={styles.row}>
                     <View style={{width: portraitSize}} />
@@ -48,6 +49,7 @@ export function MatchupSection({matrix, teams, filterName}) {
                         ))}
                     </View>
                 ))}
+                {sampleCaption !== null && <Caption style={styles.sampleCaption}>{sampleCaption}</Caption>}
             </Card>
         </Section>
     );
@@ -57,4 +59,5 @@ const styles = StyleSheet.create({
     grid: {gap: SPACING.xs},
     row: {flexDirection: 'row', gap: SPACING.xs},
     columnHeader: {alignItems: 'center', flex: 1},
+    sampleCaption: {textAlign: 'right'},
 });

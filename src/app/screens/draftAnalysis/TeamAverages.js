@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Section} from '#app/components/layout/Section.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {SIDE_LABELS} from '#core/draft/draftLabels.js';
-import {Caption} from '../draft/Caption.js';
 import {ScoreStatistic} from '../draft/ScoreStatistic.js';
 
 /** `summaries` holds the result of `summarizeTeam` by side. */
@@ -13,7 +13,7 @@ export function TeamAverages({summaries, filterName}) {
     const isCompact = useIsCompact();
 
     return (
-        <Section accessory={<Caption text={filterName} />} label="Team averages">
+        <Section accessory={<Caption>{filterName}</Caption>} label="Team averages">
             <View style={[styles.cards, !isCompact && styles.row]}>
                 {Object.entries(summaries).map(([side, {counter, synergy}]) => (
                     <Card key={side} style={isCompact ? styles.compactCard : styles.card} testID={`team-averages-${side}`}>

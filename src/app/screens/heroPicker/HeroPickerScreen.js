@@ -48,6 +48,14 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
         [editor, onClose, replacedHero, side],
     );
 
+    function addBestPick(hero) {
+        const isLastSlot = editor.addAlly(hero);
+
+        if (isLastSlot && side === 'ally') {
+            onClose();
+        }
+    }
+
     return (
         <Screen isTab testID="hero-picker-screen">
             <PickerHeader isReplacing={replacedHero !== undefined} onClose={onClose} />
@@ -67,7 +75,7 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
                     />
                 )}
             </FeedContent>
-            <PickerFooter feedStatus={feed.status} input={input} isKeyboardVisible={isKeyboardVisible} onAdd={editor.addAlly} onOpenHero={onOpenHero} />
+            <PickerFooter feedStatus={feed.status} input={input} isKeyboardVisible={isKeyboardVisible} onAdd={addBestPick} onOpenHero={onOpenHero} />
         </Screen>
     );
 }

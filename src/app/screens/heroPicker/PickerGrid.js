@@ -5,14 +5,15 @@ import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
 import {EMPTY_HERO_FILTER, HeroFilterBar} from '#app/components/heroes/HeroFilterBar.js';
 import {HeroGrid} from '#app/components/heroes/HeroGrid.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {useRecordUpdater} from '#app/hooks/useRecord.js';
 import {useScrollReset} from '#app/hooks/useScrollReset.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {sortHeroesByRate} from '#core/draft/pickerOrder.js';
 import {filterHeroes} from '#core/heroes/filterHeroes.js';
 import {sortHeroesByName} from '#core/heroes/roster.js';
+import {useDoubleTapGuard} from '../draft/useDoubleTapGuard.js';
 import {PickerTile} from './PickerTile.js';
-import {useIsShortWindow} from './useIsShortWindow.js';
 
 const MIN_TILE_WIDTH = 67;
 
@@ -37,7 +38,9 @@ export const PickerGrid = memo(function PickerGrid({heroes, initialStats, rateKe
         },
         [onSelect],
     );
-    const renderTile = useCallback((hero, width) => <PickerTile hero={hero} onPress={selectHero} width={width} />, [selectHero]);
+    // Tiles move only when a pick clears the query, so other picks can follow each other at any speed.
+    const pressTile = useDoubleTapGuard(selectHero, filter.query !== '');
+    const renderTile = useCallback((hero, width) => <PickerTile hero={hero} onPress={pressTile} width={width} />, [pressTile]);
 
     if (heroes.length === 0) {
         return <EmptyRoster onRefresh={onRefresh} />;

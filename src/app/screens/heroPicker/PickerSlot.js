@@ -3,11 +3,11 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from '#app/components/controls/Touchable.js';
 import {Icon} from '#app/components/Icon.js';
+import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {calculateSlotSize, HeroSlot} from '../draft/board/HeroSlot.js';
 import {MAX_NAME_HEIGHT} from '../draft/NarrowHeroName.js';
-import {useIsShortWindow} from './useIsShortWindow.js';
 
 /** One tap on a filled slot removes its hero. The height is fixed, so filling a slot never moves the grid. */
 export const PickerSlot = memo(function PickerSlot({hero, side, width, isTarget, onRemove}) {

@@ -4,6 +4,7 @@ import {ScrollRow} from '#app/components/layout/ScrollRow.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {SIDE_CAPACITIES} from '#core/draft/lineup.js';
 import {TEAM_SIZE} from '#core/feed/enums.js';
+import {useDoubleTapGuard} from '../draft/useDoubleTapGuard.js';
 import {PickerSlot} from './PickerSlot.js';
 
 const ROW_PADDING = SPACING.md;
@@ -14,6 +15,7 @@ const VISIBLE_BAN_COUNT = 5.4;
 /** The slots of `side`. Bans after the fourth extend the row, which scrolls to the next empty slot. */
 export function PickerSlots({side, team, replacedHero, onRemove}) {
     const rowRef = useRef(null);
+    const removeHero = useDoubleTapGuard(onRemove);
     const slotWidth = (useWindowDimensions().width - 2 * ROW_PADDING) / (side === 'ban' ? VISIBLE_BAN_COUNT : TEAM_SIZE);
     const slotCount = Math.min(Math.max(team.length + 1, TEAM_SIZE), SIDE_CAPACITIES[side]);
     const targetIndex = replacedHero ? team.indexOf(replacedHero) : team.length;
@@ -21,7 +23,7 @@ export function PickerSlots({side, team, replacedHero, onRemove}) {
     return (
         <ScrollRow contentContainerStyle={styles.content} onContentSizeChange={() => rowRef.current?.scrollToEnd({animated: false})} ref={rowRef}>
             {Array.from({length: slotCount}, (_, slotIndex) => (
-                <PickerSlot hero={team[slotIndex]} isTarget={slotIndex === targetIndex} key={slotIndex} onRemove={onRemove} side={side} width={slotWidth} />
+                <PickerSlot hero={team[slotIndex]} isTarget={slotIndex === targetIndex} key={slotIndex} onRemove={removeHero} side={side} width={slotWidth} />
             ))}
         </ScrollRow>
     );

@@ -1,6 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
-import {pressButton, pressByTestId, pressElement} from '#test/support/appDriver.js';
-import {launchDraft, launchStoredDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
+import {advanceTime, pressButton, pressByTestId, pressElement} from '#test/support/appDriver.js';
+import {doubleTapElement, launchDraft, launchStoredDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../useDoubleTapGuard.js';
 
 test('"Add to allies" fills the next ally slot', async () => {
     await launchStoredDraft({ally: ['aldric'], stats: [{heroId: 'elka'}]});
@@ -8,6 +9,24 @@ test('"Add to allies" fills the next ally slot', async () => {
     await pressButton('Add to allies: Elka');
 
     expect(screen.getByTestId('draft-slot-ally-1')).toHaveTextContent('Elka');
+});
+
+test('a double tap on "Add to allies" adds one hero', async () => {
+    const device = await launchStoredDraft({stats: [{heroId: 'dorn'}, {heroId: 'elka'}]});
+
+    await doubleTapElement(() => screen.getAllByText('Add to allies')[0]);
+
+    expect((await readStoredLineup(device)).ally).toEqual(['dorn']);
+});
+
+test('"Add to allies" adds another hero after the double-tap timeout', async () => {
+    const device = await launchStoredDraft({stats: [{heroId: 'dorn'}, {heroId: 'elka'}]});
+    await pressButton('Add to allies: Dorn');
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    await pressButton('Add to allies: Elka');
+
+    expect((await readStoredLineup(device)).ally).toEqual(['dorn', 'elka']);
 });
 
 test('names the open lanes', async () => {

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {advanceTime, pressButton, pressByRole, pressByTestId, selectDropdownOption, setOffline} from '#test/support/appDriver.js';
 import {createDraftDevice, launchDraft, launchStoredDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
@@ -56,7 +56,29 @@ describe('Reset', () => {
         expect(await readStoredLineup(device)).toEqual(LINEUP);
     });
 
-    test('stops offering Undo once the next draft starts', async () => {
+    test('can be undone after two taps that arrive before a render', async () => {
+        const device = await launchStoredDraft(LINEUP);
+        const resetButton = screen.getByRole('button', {name: 'Reset'});
+        await act(async () => {
+            fireEvent.press(resetButton);
+            fireEvent.press(resetButton);
+        });
+
+        await pressButton('Undo');
+
+        expect(await readStoredLineup(device)).toEqual(LINEUP);
+    });
+
+    test('stops offering Undo once a suggestion is added', async () => {
+        await launchStoredDraft({...LINEUP, stats: [{heroId: 'elka'}]});
+        await pressButton('Reset');
+
+        await pressButton('Add to allies: Elka');
+
+        expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+    });
+
+    test('stops offering Undo once the picker opens', async () => {
         await launchStoredDraft(LINEUP);
         await pressButton('Reset');
 
@@ -107,7 +129,7 @@ describe('without a cache', () => {
         await launchDraft(device);
     });
 
-    test('the skeleton gives way to "Connect once to load data"', async () => {
+    test('"Connect once to load data" replaces the skeleton after the timeout', async () => {
         expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
 
         await advanceTime(10000);

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Button} from '#app/components/controls/Button.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Section} from '#app/components/layout/Section.js';
@@ -9,7 +10,6 @@ import {formatSuggestionScore, getSampleCaption} from '#core/draft/draftLabels.j
 import {listPairScores} from '#core/draft/pairScores.js';
 import {SIDE_BY_RELATION} from '#core/draft/suggestions.js';
 import {RELATIONS} from '#core/feed/enums.js';
-import {Caption} from '../Caption.js';
 import {ScoreStatistic} from '../ScoreStatistic.js';
 import {PairBreakdown} from '../suggestions/PairBreakdown.js';
 import {BEST_PICK_EXPLANATION, BEST_PICK_TERMS} from './bestPickText.js';
@@ -39,7 +39,7 @@ export function BestPickSheet({bestPick, input, onAdd, onOpenHero, onClose}) {
                     .filter(({pairs}) => pairs.length > 0)
                     .map((breakdown) => (
                         <Section
-                            accessory={<Caption text={getSampleCaption(matrix, [breakdown])} />}
+                            accessory={<Caption>{getSampleCaption(matrix, [breakdown])}</Caption>}
                             key={breakdown.relation}
                             label={BREAKDOWN_LABELS[breakdown.relation]}>
                             <PairBreakdown pairs={breakdown.pairs} relation={breakdown.relation} />

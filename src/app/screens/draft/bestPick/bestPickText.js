@@ -3,7 +3,7 @@ import {isSideFull} from '#core/draft/lineup.js';
 export const BEST_PICK_EXPLANATION =
     'Best pick adds up three things: how far the hero’s win rate is above 50%, its score against each enemy, and its score with each ally. ' +
     'It only offers heroes for your lane or, if you haven’t set one, for a lane your team still needs. ' +
-    'Higher is better, but it isn’t your chance of winning.';
+    'It’s a total, where Counters and Synergy show averages, and it isn’t your chance of winning.';
 
 /** The fields of a BestPick that add up to its score. */
 export const BEST_PICK_TERMS = [

@@ -1,10 +1,10 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {Touchable} from '#app/components/controls/Touchable.js';
 import {Text} from '#app/components/Text.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {SIDE_LABELS} from '#core/draft/draftLabels.js';
 import {TEAM_SIZE} from '#core/feed/enums.js';
-import {Caption} from '../Caption.js';
 import {calculateSlotSize, HeroSlot} from './HeroSlot.js';
 
 const ROW_PADDING = SPACING.sm;
@@ -19,7 +19,7 @@ export function TeamRow({side, team, caption, onPressSlot}) {
                 <Text color={side} role="heading" variant="sectionLabel">
                     {SIDE_LABELS[side]}
                 </Text>
-                <Caption text={caption} />
+                <Caption>{caption}</Caption>
             </View>
             <View style={styles.slots}>
                 {Array.from({length: TEAM_SIZE}, (_, slotIndex) => (
@@ -39,7 +39,7 @@ export function TeamRow({side, team, caption, onPressSlot}) {
 
 const styles = StyleSheet.create({
     row: {gap: SPACING.xs, paddingHorizontal: ROW_PADDING, paddingTop: SPACING.sm},
-    header: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs},
+    header: {flexDirection: 'row', gap: SPACING.sm, justifyContent: 'space-between', paddingHorizontal: SPACING.xs},
     slots: {flexDirection: 'row'},
     slot: {alignItems: 'center', flex: 1},
 });

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {Caption} from '#app/components/Caption.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
 import {Text} from '#app/components/Text.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
-import {Caption} from '../Caption.js';
 
 const EXPLANATION =
     'A score is how many points a hero’s win rate moves against an enemy or beside an ally: +2.00 turns 50% into 52%. ' +
@@ -17,7 +17,7 @@ export function ListHeading({label, caption}) {
             </Text>
             <InfoButton explanation={EXPLANATION} title="How scores work" />
             <View style={styles.caption}>
-                <Caption text={caption} />
+                <Caption>{caption}</Caption>
             </View>
         </View>
     );
@@ -26,5 +26,5 @@ export function ListHeading({label, caption}) {
 const styles = StyleSheet.create({
     heading: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, zIndex: 1},
     // The info button's touch target extends under the caption.
-    caption: {flex: 1, flexDirection: 'row', pointerEvents: 'none'},
+    caption: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'none'},
 });

@@ -1,6 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import {pressAndroidBack, pressButton, selectDropdownOption, setOffline} from '#test/support/appDriver.js';
-import {launchDraft, launchStoredDraft, listVisibleHeroIds, readStoredLineup} from '#test/support/draftDriver.js';
+import {doubleTapElement, launchDraft, launchStoredDraft, listVisibleHeroIds, readStoredLineup} from '#test/support/draftDriver.js';
 
 const MATCHUPS = [
     {heroId: 'aldric', otherHeroId: 'kurai', score: 0.03},
@@ -30,6 +30,13 @@ test('shows the score of each ally against each enemy', async () => {
 
     expect(screen.getByLabelText('Aldric: +3.0 against Kurai')).toHaveTextContent('+3.0');
     expect(screen.getByLabelText('Ankhet: −1.0 against Kurai, low sample')).toHaveTextContent('−1.0*');
+});
+
+test('explains both the sign and the low-sample mark of the grid', async () => {
+    await openAnalysis();
+
+    expect(screen.getByText('+ favours your ally')).toBeOnTheScreen();
+    expect(screen.getByText('* low sample')).toBeOnTheScreen();
 });
 
 test.each([
@@ -65,6 +72,14 @@ test('bans a suggested hero', async () => {
     const device = await openAnalysis();
 
     await pressButton('Ban: Sable');
+
+    expect((await readStoredLineup(device)).ban).toEqual(['sable']);
+});
+
+test('a double tap on "Ban" bans one hero', async () => {
+    const device = await openAnalysis();
+
+    await doubleTapElement(() => screen.getAllByText('Ban')[0]);
 
     expect((await readStoredLineup(device)).ban).toEqual(['sable']);
 });

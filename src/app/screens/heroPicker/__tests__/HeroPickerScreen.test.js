@@ -11,7 +11,7 @@ import {
     selectDropdownOption,
     setOffline,
 } from '#test/support/appDriver.js';
-import {launchDraft, launchStoredDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
+import {doubleTapElement, launchDraft, launchStoredDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
 import {createMetaStat} from '#test/support/factories.js';
 
 const FULL_TEAM = ['kurai', 'sable', 'oswin', 'lys', 'dorn'];
@@ -91,6 +91,24 @@ test('a tap on a filled slot removes its hero', async () => {
     expect(screen.getByTestId('hero-tile-kurai')).toBeEnabled();
 });
 
+test('a double tap on a filled slot removes one hero', async () => {
+    const device = await openEnemyPicker({enemy: ['kurai', 'sable']});
+
+    await doubleTapElement(() => screen.getAllByLabelText(/^Remove /)[0]);
+
+    expect((await readStoredLineup(device)).enemy).toEqual(['sable']);
+});
+
+test('closes when a best pick fills the last slot of the selected side', async () => {
+    await launchStoredDraft({ally: FULL_TEAM.slice(1), lane: 'Jungle', matchups: [], stats: [{heroId: 'elka', winRate: 0.55}]});
+    await pressByTestId('draft-slot-ally-4');
+    await pressByTestId('best-pick-hero-elka');
+
+    await pressButton('Add to allies');
+
+    expect(screen.getByTestId('draft-slot-ally-4')).toHaveTextContent('Elka');
+});
+
 test('updates the best pick after a tap', async () => {
     await openEnemyPicker({matchups: [{heroId: 'elka', otherHeroId: 'kurai', score: 0.6566}], stats: STATS});
 
@@ -167,7 +185,15 @@ describe('filters', () => {
         expect(screen.getByTestId('hero-search-input')).toHaveDisplayValue('');
     });
 
-    test('the chips give their space to the results while the keyboard is open', () => {
+    test('a double tap on a search result picks one hero', async () => {
+        await enterText('hero-search-input', 'rael');
+
+        await doubleTapElement(() => screen.getAllByTestId(/^hero-tile-/)[0]);
+
+        expect(screen.getByRole('radio', {name: 'Enemies 1/5'})).toBeOnTheScreen();
+    });
+
+    test('the chips are hidden while the keyboard is open', () => {
         act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {screenY: 500, height: 344}}));
 
         expect(screen.queryByText('All roles')).not.toBeOnTheScreen();
