@@ -1,11 +1,15 @@
+import {STALL_TIMEOUT_MS} from '#core/guides/videoPage.js';
 import {createGuide} from '../support/factories.js';
 import {expect, test} from './support/fixtures.js';
 import {mockFeedBody, openGuide} from './support/heroDetail.js';
+import {getWebViewLaunchOptions} from './support/webViewLaunchOptions.js';
 
 const KORVATH = {id: 'korvath', name: 'Korvath'};
 
 /** Every request to this host is answered by a mock. */
 const MOCK_HOST = 'other-host.test';
+
+test.use({launchOptions: getWebViewLaunchOptions()});
 
 async function expectPlaybackToAdvance(page) {
     const video = page.getByTestId('video-web-view').contentFrame().locator('video');
@@ -41,6 +45,34 @@ for (const [faultName, response] of [
         await expectPlaybackToAdvance(page);
     });
 }
+
+/** Answers the request for the start of a video with its first half, and never answers a request for the rest. */
+async function serveFirstHalf(route) {
+    if (route.request().headers().range === 'bytes=0-') {
+        const video = await (await route.fetch()).body();
+        const body = video.subarray(0, Math.floor(video.length / 2));
+        const headers = {'Accept-Ranges': 'bytes', 'Content-Range': `bytes 0-${body.length - 1}/${video.length}`};
+
+        await route.fulfill({status: 206, contentType: 'video/mp4', headers, body});
+    }
+}
+
+test('a connection that hangs during playback shows "Video unavailable"', async ({app, page}) => {
+    const video = page.getByTestId('video-web-view').contentFrame().locator('video');
+    await page.route(/\.mp4$/, serveFirstHalf);
+    await page.clock.install();
+    await app.launch();
+    await openGuide(page, KORVATH, 'korvath-tutorial');
+    // Chromium does not autoplay a video that it expects to run out of data.
+    await expect(page.getByLabel('Loading video')).toBeHidden();
+    await video.evaluate((element) => element.play());
+    await expectPlaybackToAdvance(page);
+    await expect.poll(() => video.evaluate((element) => element.readyState < element.HAVE_FUTURE_DATA)).toBe(true);
+
+    await page.clock.fastForward(STALL_TIMEOUT_MS);
+
+    await expect(page.getByText('Video unavailable')).toBeVisible({timeout: 2 * STALL_TIMEOUT_MS});
+});
 
 test.describe('in an unsanitized article', () => {
     /** Opens an article with `body`, and records the requests to MOCK_HOST and the URLs that the app asks the browser to open. */

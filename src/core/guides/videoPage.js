@@ -1,19 +1,39 @@
 import {buildHtmlPage, escapeHtml} from './htmlPage.js';
 
 export const METADATA_TIMEOUT_MS = 15000;
+export const STALL_TIMEOUT_MS = 15000;
 export const VIDEO_BACKGROUND_COLOR = '#000000';
 
 const VIDEO_EVENTS = ['loadedmetadata', 'error'];
 
+// A connection that hangs during playback raises no error event, so the script posts one after STALL_TIMEOUT_MS without data.
 // The source is set last, so that no event can precede its listener.
 const PLAYER_SCRIPT = `
 const video = document.querySelector('video');
+let stallTimer;
+
+function checkForStall() {
+    const isDataExpected = !video.paused || video.networkState === video.NETWORK_LOADING;
+
+    if (isDataExpected && video.readyState < video.HAVE_FUTURE_DATA && !document.hidden) {
+        window.ReactNativeWebView.postMessage('error');
+    }
+}
+
+function restartStallTimer() {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(checkForStall, ${STALL_TIMEOUT_MS});
+}
 
 for (const eventName of ${JSON.stringify(VIDEO_EVENTS)}) {
     video.addEventListener(eventName, () => window.ReactNativeWebView.postMessage(eventName));
 }
 
-document.addEventListener('visibilitychange', () => document.hidden && video.pause());
+for (const eventName of ['loadedmetadata', 'progress', 'seeking', 'waiting']) {
+    video.addEventListener(eventName, restartStallTimer);
+}
+
+document.addEventListener('visibilitychange', () => (document.hidden ? video.pause() : restartStallTimer()));
 video.src = video.dataset.src;
 `;
 
