@@ -1,4 +1,5 @@
-import {mockFeedBody, openGuide, openHero, selectSecondHero, selectSubTab} from '../browser/support/heroDetail.js';
+import {mockFeedBody, openGuide, openHero, selectSecondHero, selectSubTab, unpublishContent} from '../browser/support/heroDetail.js';
+import {getWebViewLaunchOptions} from '../browser/support/webViewLaunchOptions.js';
 import {createHero, createSkill} from '../support/factories.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -6,6 +7,8 @@ const SYLWEN = {id: 'sylwen', name: 'Sylwen'};
 const KORVATH = {id: 'korvath', name: 'Korvath'};
 const LONGEST_NAME_HERO = {id: 'tibbet-and-moss', name: 'Tibbet and Moss'};
 const EMPTY_HERO = createHero({name: 'Quillamander', roles: ['Marksman', 'Assassin'], lanes: ['Jungle', 'Gold']});
+
+test.use({launchOptions: getWebViewLaunchOptions()});
 
 async function scrollToTop(locator) {
     await locator.evaluate((element) => {
@@ -104,9 +107,7 @@ test('a hero and a guide that no longer exist', async ({app, page, captureScreen
     await openGuide(page, KORVATH, 'korvath');
     await app.goOffline();
     await captureScreen('heroDetail-article-offline');
-    await app.setFaultMode('empty');
-    await app.advanceClock(7 * 60 * 60 * 1000);
-    await app.goOnline();
+    await unpublishContent(app);
     await expect(page.getByText('Guide not found')).toBeVisible();
     await captureScreen('heroDetail-guide-not-found');
     await page.getByRole('button', {name: 'Go back'}).click();
@@ -148,5 +149,6 @@ test('video', async ({app, page, captureScreen}) => {
     await captureScreen('heroDetail-video-unavailable');
     await page.getByRole('button', {name: 'Retry'}).click();
     await expect(page.getByLabel('Loading video')).toBeHidden();
+    await expect(page.getByTestId('video-player')).toBeVisible();
     await captureScreen('heroDetail-video');
 });

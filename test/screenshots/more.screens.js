@@ -1,4 +1,4 @@
-import {mockFeedBody} from '../browser/support/heroDetail.js';
+import {mockFeedBody, unpublishContent} from '../browser/support/heroDetail.js';
 import {openFromMore} from '../browser/support/newsSteps.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -44,6 +44,15 @@ test('fan art offline, with broken images and the longest handle', async ({app, 
     await captureScreen('more-fan-art-offline-broken-images');
     await getTile(page, 0).click();
     await captureScreen('more-fan-art-viewer-offline-broken-image');
+});
+
+test('fan art that no longer exists', async ({app, page, captureScreen}) => {
+    await app.launch();
+    await openFromMore(page, 'FanArt');
+    await getTile(page, 0).click();
+    await unpublishContent(app);
+    await expect(page.getByText('Fan art not found')).toBeVisible();
+    await captureScreen('more-fan-art-not-found');
 });
 
 test('fan art without pieces', async ({app, page, captureScreen}) => {

@@ -1,4 +1,4 @@
-import {mockFeedBody} from '../browser/support/heroDetail.js';
+import {mockFeedBody, unpublishContent} from '../browser/support/heroDetail.js';
 import {openNewestPost, openNews, selectCategory} from '../browser/support/newsSteps.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -78,6 +78,14 @@ test('news offline with broken images', async ({app, page, captureScreen}) => {
     await captureScreen('news-offline-broken-images');
     await page.getByTestId('featured-post').click();
     await captureScreen('news-detail-offline-broken-images');
+});
+
+test('a post that no longer exists', async ({app, page, captureScreen}) => {
+    await app.launch();
+    await openNewestPost(page, 'All');
+    await unpublishContent(app);
+    await expect(page.getByText('Post not found')).toBeVisible();
+    await captureScreen('news-detail-not-found');
 });
 
 test('news without posts', async ({app, page, captureScreen}) => {

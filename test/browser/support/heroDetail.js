@@ -32,3 +32,11 @@ export async function mockFeedBody(page, urlPattern, transformBody) {
         await route.fulfill({json: transformBody(await response.json())});
     });
 }
+
+/** Makes the feed empty, and makes the app refetch it by reconnecting with a stale cache. */
+export async function unpublishContent(app) {
+    await app.goOffline();
+    await app.setFaultMode('empty');
+    await app.advanceClock(7 * 60 * 60 * 1000);
+    await app.goOnline();
+}
