@@ -1,0 +1,68 @@
+import {TOUR_ENTRIES} from '#test/support/routeTour.js';
+import {findLayoutProblems} from './support/findLayoutProblems.js';
+import {expect, test} from './support/fixtures.js';
+import {mockFeedBody} from './support/heroDetail.js';
+import {launchTourEntry} from './support/tourDriver.js';
+
+const VIEWPORTS = [
+    {width: 320, height: 568},
+    {width: 360, height: 800},
+    {width: 430, height: 932},
+];
+
+/** With two letters appended, these are as long as the sample's longest name and its widest single word. */
+const NAME_PREFIXES = ['Tibbet and Mo', 'Mordeca'];
+const SUFFIX_LETTERS = [...'acenst'];
+
+/** All different, because a quiz needs heroes with distinct names. */
+const LONGEST_NAMES = SUFFIX_LETTERS.flatMap((first) => SUFFIX_LETTERS.flatMap((second) => NAME_PREFIXES.map((prefix) => prefix + first + second)));
+
+/** A news row and a fan art tile open a screen that shows their whole text. */
+const LAYOUT_RULES = {minTargetSize: 44, truncatableSelector: '[data-testid^=news-post-], [data-testid^=fan-art-tile-]'};
+
+const RELAYOUT_TIMEOUT_MS = 3000;
+
+function assignLongestNames(roster) {
+    return {...roster, heroes: roster.heroes.map((hero, index) => ({...hero, name: LONGEST_NAMES[index % LONGEST_NAMES.length]}))};
+}
+
+async function resizeWindow(page, viewport) {
+    await page.setViewportSize(viewport);
+
+    // The resize event fires before the first frame, and the render that it causes is complete by the second.
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+}
+
+test.use({viewport: VIEWPORTS[0]});
+
+for (const entry of TOUR_ENTRIES) {
+    test(`${entry.title} has 44-point controls and whole text on each phone size`, async ({app, page}) => {
+        await mockFeedBody(page, '**/heroes', assignLongestNames);
+        await launchTourEntry({app, page}, entry);
+
+        for (const viewport of VIEWPORTS) {
+            const pollOptions = {message: `Layout at ${viewport.width}×${viewport.height}`, timeout: RELAYOUT_TIMEOUT_MS};
+
+            await resizeWindow(page, viewport);
+            await expect
+                .configure({soft: true})
+                .poll(() => page.evaluate(findLayoutProblems, LAYOUT_RULES), pollOptions)
+                .toEqual([]);
+        }
+    });
+}
+
+for (const [html, expectedProblem] of [
+    ['<button style="width: 44px; height: 43px">Go</button>', 'The control "Go" measures 44×43'],
+    ['<div style="width: 20px; overflow: hidden; text-overflow: ellipsis">Mordecant</div>', '"Mordecant" is truncated'],
+    ['<div style="height: 8px; overflow: hidden">Mordecant</div>', '"Mordecant" is clipped or outside the window'],
+    ['<div style="position: fixed; right: -20px">Mordecant</div>', '"Mordecant" is clipped or outside the window'],
+    ['<div style="width: 40px; overflow-wrap: break-word">Mordecant</div>', '"Mordecant" breaks inside a word'],
+    ['<div style="height: 2px">Mordecant</div><div>Tank</div>', '"Mordecant" overlaps "Tank"'],
+]) {
+    test(`findLayoutProblems reports ${html}`, async ({page}) => {
+        await page.setContent(`<!doctype html>${html}`);
+
+        expect(await page.evaluate(findLayoutProblems, LAYOUT_RULES)).toEqual([expectedProblem]);
+    });
+}
