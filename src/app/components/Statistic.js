@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {Text} from './Text.js';
 
 /** A large figure above its caption. Several of them share a row equally. */
@@ -8,7 +9,7 @@ export function Statistic({value, label, color = 'textPrimary', testID}) {
             <Text color={color} variant="headline">
                 {value}
             </Text>
-            <Text color="textSecondary" style={styles.label} variant="caption">
+            <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.label} variant="caption">
                 {label}
             </Text>
         </View>

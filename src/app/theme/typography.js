@@ -11,6 +11,9 @@ export const FONTS = {
 /** The largest system font scale that controls, tables and titles follow. */
 export const MAX_FONT_SCALE = 1.3;
 
+/** The largest system font scale that text in a narrow, fixed column follows. */
+export const MAX_COLUMN_FONT_SCALE = 1.1;
+
 /** The largest system font scale that running text follows. */
 export const MAX_PARAGRAPH_FONT_SCALE = 2;
 

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {RADIUS, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {FONTS, MAX_FONT_SCALE} from '#app/theme/typography.js';
@@ -12,6 +13,7 @@ const MAX_QUERY_LENGTH = 60;
 
 export function SearchField({label, value, onChange, style, testID}) {
     const {colors} = useTheme();
+    const isCompact = useIsCompact();
     const [isFocused, setIsFocused] = useState(false);
 
     return (
@@ -28,7 +30,7 @@ export function SearchField({label, value, onChange, style, testID}) {
                 onBlur={() => setIsFocused(false)}
                 onChangeText={onChange}
                 onFocus={() => setIsFocused(true)}
-                placeholder={label}
+                placeholder={isCompact ? 'Search' : label}
                 placeholderTextColor={colors.textSecondary}
                 style={[styles.input, {color: colors.textPrimary}]}
                 testID={testID}

@@ -8,10 +8,10 @@ function calculateHue(heroId) {
     return [...heroId].reduce((hue, character) => (hue * 31 + character.codePointAt(0)) % HUE_COUNT, 0);
 }
 
-/** Returns the initials of the first two words of `name`, or the first two characters of a single word. */
+/** Returns the initials of the first and last word of `name`, or the first two characters of a single word. */
 function getMonogram(name) {
     const words = name.split(/[\s.-]+/).filter(Boolean);
-    const characters = words.length > 1 ? words.map((word) => [...word][0].toUpperCase()) : [...name];
+    const characters = words.length > 1 ? [words[0], words.at(-1)].map((word) => [...word][0].toUpperCase()) : [...name];
 
     return characters.slice(0, 2).join('');
 }

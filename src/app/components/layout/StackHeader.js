@@ -12,7 +12,7 @@ export function StackHeader({title, onBack, onClose, children}) {
             {onClose ? <IconButton icon={X} label="Close" onPress={onClose} /> : <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
             <View style={styles.title}>
                 {title ? (
-                    <Text numberOfLines={1} role="heading" variant="title">
+                    <Text numberOfLines={2} role="heading" variant="title">
                         {title}
                     </Text>
                 ) : null}

@@ -1,4 +1,4 @@
-import {StyleSheet, Text} from 'react-native';
+import {Platform, StyleSheet, Text} from 'react-native';
 import {useOpenLink} from '#app/hooks/useOpenLink.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {FONTS} from '#app/theme/typography.js';
@@ -9,7 +9,7 @@ export function TextSpan({span}) {
     const {colors} = useTheme();
     const openLink = useOpenLink();
     const formatStyles = [
-        span.isItalic && styles.italic,
+        span.isItalic && !span.isBold && styles.italic,
         span.isBold && styles.bold,
         span.isCode && [styles.code, {backgroundColor: colors.surfaceRaised}],
         span.isStruck && styles.struck,
@@ -28,7 +28,8 @@ export function TextSpan({span}) {
 
 const styles = StyleSheet.create({
     bold: {fontFamily: FONTS.semiBold},
-    italic: {fontFamily: FONTS.italic},
+    // iOS selects a family member by `fontStyle` even when given a PostScript name. On Android, italic would select the system font.
+    italic: {fontFamily: FONTS.italic, fontStyle: Platform.select({ios: 'italic', default: 'normal'})},
     code: {fontFamily: MONOSPACE_FONT},
     struck: {textDecorationLine: 'line-through'},
     link: {textDecorationLine: 'underline'},

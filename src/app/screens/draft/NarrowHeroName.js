@@ -1,14 +1,11 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Text} from '#app/components/Text.js';
-import {FONTS} from '#app/theme/typography.js';
+import {FONTS, MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 
 const LINE_HEIGHT = 14;
 const MIN_WIDTH_WITH_REGULAR_FONT = 390;
 
-/** At a larger scale, a long word is wider than a slot. */
-const MAX_NAME_FONT_SCALE = 1.1;
-
-export const MAX_NAME_HEIGHT = Math.ceil(2 * LINE_HEIGHT * MAX_NAME_FONT_SCALE);
+export const MAX_NAME_HEIGHT = Math.ceil(2 * LINE_HEIGHT * MAX_COLUMN_FONT_SCALE);
 
 /** A hero's name on up to two lines of a narrow column. A small phone or large text selects the condensed font, so that no word breaks. */
 export function NarrowHeroName({name, variant = 'caption', style}) {
@@ -16,7 +13,7 @@ export function NarrowHeroName({name, variant = 'caption', style}) {
     const isCondensed = width / fontScale < MIN_WIDTH_WITH_REGULAR_FONT;
 
     return (
-        <Text maxFontSizeMultiplier={MAX_NAME_FONT_SCALE} numberOfLines={2} style={[styles.name, isCondensed && styles.condensed, style]} variant={variant}>
+        <Text maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} numberOfLines={2} style={[styles.name, isCondensed && styles.condensed, style]} variant={variant}>
             {name}
         </Text>
     );

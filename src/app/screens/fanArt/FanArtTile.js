@@ -4,6 +4,7 @@ import {Touchable} from '#app/components/controls/Touchable.js';
 import {FeedImage} from '#app/components/feed/FeedImage.js';
 import {Text} from '#app/components/Text.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {describeFanArt} from '#core/news/newsLabels.js';
 import {useThumbnailSize} from './gridLayout.js';
 
@@ -17,7 +18,7 @@ export const FanArtTile = memo(function FanArtTile({piece, hero, onPress}) {
             style={{width: thumbnailSize.width}}
             testID={`fan-art-tile-${piece.id}`}>
             <FeedImage path={piece.imageUrl} placeholderSize={64} resizeMethod="resize" style={[styles.thumbnail, thumbnailSize]} testID="fan-art-thumbnail" />
-            <Text numberOfLines={1} variant="detailEmphasis">
+            <Text maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} numberOfLines={1} variant="detailEmphasis">
                 {piece.artistHandle}
             </Text>
             {hero && (

@@ -3,6 +3,7 @@ import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {ROW_HEIGHT, ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 
 const COMPACT_PORTRAIT_SIZE = 36;
 
@@ -21,7 +22,7 @@ export function RowContent({row: {hero, details, figures}}) {
             </View>
             {figures.map(({value, label, color}) => (
                 <View key={label} style={[styles.figure, isCompact && styles.compactFigure]}>
-                    <Text color={color} variant={isCompact ? 'numberSmall' : 'number'}>
+                    <Text color={color} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
                         {value}
                     </Text>
                     <Text color="textSecondary" variant="caption">

@@ -1,10 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {Meter} from '#app/components/Meter.js';
 import {Text} from '#app/components/Text.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {formatRate} from '#core/format/numbers.js';
 
-/** The largest font scale at which a rate fits its column. */
-const MAX_RATE_FONT_SCALE = 1.1;
 const MIN_METER_FRACTION = 0.1;
 
 export function getRateColumnWidth(isCompact) {
@@ -15,7 +14,7 @@ export function getRateColumnWidth(isCompact) {
 export function RateCell({rate, color, meterFraction, isCompact}) {
     return (
         <View style={[styles.cell, {minWidth: getRateColumnWidth(isCompact)}]}>
-            <Text color={color} maxFontSizeMultiplier={MAX_RATE_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
+            <Text color={color} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
                 {formatRate(rate)}
             </Text>
             {meterFraction !== null && <Meter color={color} fraction={Math.max(meterFraction, MIN_METER_FRACTION)} style={styles.meter} />}

@@ -9,6 +9,7 @@ import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {formatRoles} from '#core/format/labels.js';
 
 const ENTRANCE_STAGGER_MS = 40;
@@ -37,6 +38,7 @@ export function HeroSlot({slot: {hero, isLocked}, slotIndex, lane, conflict, lay
                     <View style={styles.captionRow}>
                         <Text
                             color={conflict ? 'negative' : 'textSecondary'}
+                            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
                             numberOfLines={1}
                             style={styles.text}
                             variant={isNarrow ? 'caption' : 'sectionLabel'}>
