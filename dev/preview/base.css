@@ -51,3 +51,12 @@ input:focus,
 textarea:focus {
     outline: none;
 }
+
+/* A phone detaches the views of an inactive tab. Without these rules, the browser restyles and paints them at each tab switch. */
+[data-testid$='-screen'] {
+    pointer-events: auto;
+}
+
+[aria-hidden='true'] [data-testid$='-screen'] {
+    content-visibility: hidden;
+}

@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {finishPrefetch, launchApp, pressButton, pressByRole, pressByTestId, pressElement, setOffline} from '#test/support/appDriver.js';
 import {launchDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
 
@@ -24,7 +25,7 @@ test('acceptance check 4: "Add to allies" with five allies says that the team is
     const device = await launchDraft();
     await pressByTestId('draft-slot-ally-0');
     await pressTiles(allyIds);
-    await pressByRole('tab', 'Synergy');
+    await pressByRole(TAB_ROLE, 'Synergy');
 
     await pressElement(screen.getAllByText('Add to allies')[0]);
 

@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {launchApp, pressByRole, pressByTestId} from './appDriver.js';
 import {createTestDevice} from './testDevice.js';
 
@@ -16,7 +17,7 @@ export async function launchHeroDetail(tabName = 'Overview', device = createTest
     await launchApp(device);
     await pressByTestId('tab-heroes');
     await pressByTestId('hero-tile-aldric');
-    await pressByRole('tab', tabName);
+    await pressByRole(TAB_ROLE, tabName);
 
     return device;
 }

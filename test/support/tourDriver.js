@@ -1,4 +1,5 @@
 // Follows routeTour.js in Jest.
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {FAN_ART_KEY, GUIDES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
 import {QUESTION_DURATION_MS, QUIZ_LENGTHS} from '#core/quiz/quizRules.js';
 import {advanceTime, enterText, launchApp} from './appDriver.js';
@@ -69,7 +70,10 @@ const tourDriver = {
     pressByTestId: (testId) =>
         pressFirstControl(`the testID ${testId}`, (control) => listVisibleNodes(control).some((node) => matchesPattern(node.props.testID, testId))),
     pressByRole: (role, name) =>
-        pressFirstControl(`the role ${role} and the name ${name}`, (control) => getRole(control) === role && matchesPattern(getAccessibleName(control), name)),
+        pressFirstControl(
+            `the role ${role} and the name ${name}`,
+            (control) => getRole(control) === (role === 'tab' ? TAB_ROLE : role) && matchesPattern(getAccessibleName(control), name),
+        ),
     enterText,
     expireQuiz,
 };

@@ -1,9 +1,9 @@
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '#app/hooks/useServices.js';
 
 /** Mounts the ad banner. The slot has no height until the banner has loaded, or after it has failed. */
-export function AdSlot() {
+export const AdSlot = memo(function AdSlot() {
     const {AdBanner} = useServices();
     const [isLoaded, setIsLoaded] = useState(false);
     const expandSlot = useCallback(() => setIsLoaded(true), []);
@@ -14,7 +14,7 @@ export function AdSlot() {
             <AdBanner onError={collapseSlot} onLoad={expandSlot} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     collapsed: {height: 0, overflow: 'hidden'},

@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {Text as NativeText} from 'react-native';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {MAX_FONT_SCALE, MAX_PARAGRAPH_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
 
 /** `variant` names a style in TEXT_STYLES and `color` names a palette colour. */
-export function Text({variant = 'body', color = 'textPrimary', style, ...textProps}) {
+export const Text = memo(function Text({variant = 'body', color = 'textPrimary', style, ...textProps}) {
     const {colors} = useTheme();
 
     return (
@@ -13,4 +14,4 @@ export function Text({variant = 'body', color = 'textPrimary', style, ...textPro
             {...textProps}
         />
     );
-}
+});

@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
         gap: SPACING.xs,
         justifyContent: 'center',
         minHeight: 34,
-        paddingHorizontal: SPACING.md,
+        paddingHorizontal: 13,
     },
 });

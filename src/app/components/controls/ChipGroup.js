@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {ScrollRow} from '../layout/ScrollRow.js';
 import {Chip} from './Chip.js';
 
 /** A scrolling row of chips of which one is selected. `options` is a list of `{value, label}`. */
-export function ChipGroup({label, options, value, onChange}) {
+export const ChipGroup = memo(function ChipGroup({label, options, value, onChange}) {
     return (
         <ScrollRow aria-label={label} role="radiogroup">
             {options.map((option) => (
@@ -10,4 +11,4 @@ export function ChipGroup({label, options, value, onChange}) {
             ))}
         </ScrollRow>
     );
-}
+});

@@ -1,8 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Text} from '../Text.js';
 import {Touchable} from './Touchable.js';
+
+/** iOS has no trait for the role `tab`, so VoiceOver would not announce it as a control. */
+export const TAB_ROLE = Platform.select({ios: 'button', default: 'tab'});
 
 /** Underlined tabs that share the available width. `options` is a list of `{value, label}`. */
 export function TabStrip({options, value, onChange, style}) {
@@ -19,7 +22,7 @@ export function TabStrip({options, value, onChange, style}) {
                         aria-selected={isSelected}
                         key={option.value}
                         onPress={() => onChange(option.value)}
-                        role="tab"
+                        role={TAB_ROLE}
                         style={styles.tab}>
                         <Text color={isSelected ? 'textPrimary' : 'textSecondary'} numberOfLines={1} variant="control">
                             {option.label}

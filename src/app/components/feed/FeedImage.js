@@ -20,7 +20,19 @@ export function FeedImage({path, placeholderIcon = UserRound, placeholderSize = 
         );
     }
 
-    return <Image accessibilityIgnoresInvertColors fadeDuration={0} onError={reportError} source={source} style={frameStyle} testID={testID} {...imageProps} />;
+    // Without the key, iOS shows the previous image of a reused row until the new one has downloaded.
+    return (
+        <Image
+            accessibilityIgnoresInvertColors
+            fadeDuration={0}
+            key={path}
+            onError={reportError}
+            source={source}
+            style={frameStyle}
+            testID={testID}
+            {...imageProps}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {ChipGroup} from '../controls/ChipGroup.js';
@@ -7,8 +7,11 @@ import {SearchField} from '../controls/SearchField.js';
 
 export const EMPTY_HERO_FILTER = {query: '', role: null, lane: null};
 
-/** The search field and the role and lane chips. `accessory` appears beside the search field. */
-export const HeroFilterBar = memo(function HeroFilterBar({filter, onChange, accessory, areChipsHidden = false}) {
+/** The search field and the role and lane chips. `onChange` is the state setter of `filter`. `accessory` appears beside the search field. */
+export function HeroFilterBar({filter, onChange, accessory, areChipsHidden = false}) {
+    const selectRole = useCallback((role) => onChange((currentFilter) => ({...currentFilter, role})), [onChange]);
+    const selectLane = useCallback((lane) => onChange((currentFilter) => ({...currentFilter, lane})), [onChange]);
+
     return (
         <View style={styles.bar}>
             <View style={styles.searchRow}>
@@ -21,11 +24,11 @@ export const HeroFilterBar = memo(function HeroFilterBar({filter, onChange, acce
                 />
                 {accessory}
             </View>
-            {!areChipsHidden && <ChipGroup label="Role" onChange={(role) => onChange({...filter, role})} options={ROLE_FILTER_OPTIONS} value={filter.role} />}
-            {!areChipsHidden && <ChipGroup label="Lane" onChange={(lane) => onChange({...filter, lane})} options={LANE_FILTER_OPTIONS} value={filter.lane} />}
+            {!areChipsHidden && <ChipGroup label="Role" onChange={selectRole} options={ROLE_FILTER_OPTIONS} value={filter.role} />}
+            {!areChipsHidden && <ChipGroup label="Lane" onChange={selectLane} options={LANE_FILTER_OPTIONS} value={filter.lane} />}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     bar: {paddingBottom: SPACING.xs},

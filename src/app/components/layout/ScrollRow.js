@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {SCREEN_MARGIN} from '#app/theme/metrics.js';
+import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 
 /** A full-width row of controls that scrolls sideways when they do not fit. */
 export function ScrollRow(scrollViewProps) {
@@ -18,5 +18,5 @@ export function ScrollRow(scrollViewProps) {
 
 const styles = StyleSheet.create({
     row: {flexGrow: 0, flexShrink: 0},
-    content: {gap: 6, paddingHorizontal: SCREEN_MARGIN},
+    content: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN},
 });

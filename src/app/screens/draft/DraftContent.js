@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '#app/components/controls/Button.js';
 import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
@@ -29,11 +29,14 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
     const updateDraft = useRecordUpdater(draftRecord);
     const showToast = useToast();
 
-    function openPicker(side, replacedHeroId) {
-        // A pending Undo would cover tiles, and would overwrite the new picks.
-        showToast(null);
-        onOpenPicker(side, replacedHeroId);
-    }
+    const openPicker = useCallback(
+        (side, replacedHeroId) => {
+            // A pending Undo would cover tiles, and would overwrite the new picks.
+            showToast(null);
+            onOpenPicker(side, replacedHeroId);
+        },
+        [onOpenPicker, showToast],
+    );
 
     if (feed.bodies.roster === null) {
         return feed.status === 'loading' ? <DraftSkeleton /> : <ConnectOnce feed={feed} />;

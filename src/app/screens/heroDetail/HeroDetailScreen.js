@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import {useState} from 'react';
 import {Button} from '#app/components/controls/Button.js';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {Screen} from '#app/components/layout/Screen.js';
@@ -70,18 +71,20 @@ export function HeroDetailScreen({heroId, initialTab = 'overview', onBack, onCom
                 tabs={<HeroTabs onChange={setTab} value={tab} />}
                 title={hero.name}>
                 <LastUpdatedBanner feed={feed} />
-                <TabContent>
-                    {tab === 'overview' && (
-                        <OverviewTab hero={hero} heroes={roster.heroes} onOpenHero={onOpenHero} statistics={statistics} trendsFeed={tabFeed} />
-                    )}
-                    {tab === 'skills' && <SkillsTab feed={tabFeed} hero={hero} />}
-                    {tab === 'builds' && <BuildsTab feed={tabFeed} hero={hero} items={roster.items} />}
-                    {tab === 'guides' && (
-                        <GuidesTab feed={tabFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} posts={newsFeed.bodies.posts} />
-                    )}
-                    {tab === 'lore' && <LoreTab feed={tabFeed} hero={hero} />}
-                    {tab === 'myStats' && <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />}
-                </TabContent>
+                <DeferredContent>
+                    <TabContent>
+                        {tab === 'overview' && (
+                            <OverviewTab hero={hero} heroes={roster.heroes} onOpenHero={onOpenHero} statistics={statistics} trendsFeed={tabFeed} />
+                        )}
+                        {tab === 'skills' && <SkillsTab feed={tabFeed} hero={hero} />}
+                        {tab === 'builds' && <BuildsTab feed={tabFeed} hero={hero} items={roster.items} />}
+                        {tab === 'guides' && (
+                            <GuidesTab feed={tabFeed} hero={hero} onOpenGuide={onOpenGuide} onOpenPost={onOpenPost} posts={newsFeed.bodies.posts} />
+                        )}
+                        {tab === 'lore' && <LoreTab feed={tabFeed} hero={hero} />}
+                        {tab === 'myStats' && <HeroStatsPanel heroId={heroId} onLogMatch={onLogMatch} onOpenMatches={onOpenMatches} />}
+                    </TabContent>
+                </DeferredContent>
             </CollapsingLayout>
         </Screen>
     );

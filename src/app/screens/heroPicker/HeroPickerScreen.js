@@ -30,6 +30,7 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
     const [{side, replacedHeroId}, setTarget] = useState(initialTarget);
     const replacedHero = teams[side].find((hero) => hero.id === replacedHeroId);
 
+    const selectSide = useCallback((value) => setTarget({side: value}), []);
     const selectHero = useCallback(
         (heroId) => {
             if (replacedHero) {
@@ -60,7 +61,7 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
         <Screen isTab testID="hero-picker-screen">
             <PickerHeader isReplacing={replacedHero !== undefined} onClose={onClose} />
             {!isKeyboardVisible && <LastUpdatedBanner feed={feed} />}
-            <SideSelector onChange={(value) => setTarget({side: value})} side={side} teams={teams} />
+            <SideSelector onChange={selectSide} side={side} teams={teams} />
             {!isKeyboardVisible && <PickerSlots onRemove={editor.removeHero} replacedHero={replacedHero} side={side} team={teams[side]} />}
             <FeedContent feed={rosterFeed} skeleton={<HeroGridSkeleton />}>
                 {() => (

@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {Chip} from '#app/components/controls/Chip.js';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
@@ -7,7 +7,6 @@ import {HeroGrid} from '#app/components/heroes/HeroGrid.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
 import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {useRecordUpdater} from '#app/hooks/useRecord.js';
-import {useScrollReset} from '#app/hooks/useScrollReset.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {sortHeroesByRate} from '#core/draft/pickerOrder.js';
 import {filterHeroes} from '#core/heroes/filterHeroes.js';
@@ -21,14 +20,14 @@ const MIN_TILE_WIDTH = 67;
 export const PickerGrid = memo(function PickerGrid({heroes, initialStats, rateKey, isAlphabetical, isKeyboardVisible, onSelect, onRefresh}) {
     const [stats] = useState(initialStats ?? []);
     const [filter, setFilter] = useState(EMPTY_HERO_FILTER);
+    const gridFilter = useDeferredValue(filter);
     const updateDraft = useRecordUpdater(draftRecord);
     const isShortWindow = useIsShortWindow();
-    const listRef = useScrollReset(JSON.stringify([filter, rateKey, isAlphabetical]));
     const sortedHeroes = useMemo(
         () => (isAlphabetical ? sortHeroesByName(heroes) : sortHeroesByRate(heroes, stats, rateKey)),
         [heroes, isAlphabetical, rateKey, stats],
     );
-    const visibleHeroes = useMemo(() => filterHeroes(sortedHeroes, filter), [filter, sortedHeroes]);
+    const visibleHeroes = useMemo(() => filterHeroes(sortedHeroes, gridFilter), [gridFilter, sortedHeroes]);
 
     const selectHero = useCallback(
         (heroId) => {
@@ -39,7 +38,7 @@ export const PickerGrid = memo(function PickerGrid({heroes, initialStats, rateKe
         [onSelect],
     );
     // Tiles move only when a pick clears the query, so other picks can follow each other at any speed.
-    const pressTile = useDoubleTapGuard(selectHero, filter.query !== '');
+    const pressTile = useDoubleTapGuard(selectHero, gridFilter.query !== '');
     const renderTile = useCallback((hero, width) => <PickerTile hero={hero} onPress={pressTile} width={width} />, [pressTile]);
 
     if (heroes.length === 0) {
@@ -54,12 +53,12 @@ export const PickerGrid = memo(function PickerGrid({heroes, initialStats, rateKe
         <>
             {!isShortWindow && filterBar}
             <HeroGrid
+                filterKey={JSON.stringify([gridFilter, rateKey, isAlphabetical])}
                 heroes={visibleHeroes}
                 ListEmptyComponent={<NoMatchingHeroes onClear={() => setFilter(EMPTY_HERO_FILTER)} />}
                 ListHeaderComponent={isShortWindow ? filterBar : null}
                 maxColumnCount={5}
                 minTileWidth={MIN_TILE_WIDTH}
-                ref={listRef}
                 refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
                 renderTile={renderTile}
                 testID="picker-grid"

@@ -1,8 +1,7 @@
-import X from 'lucide-react-native/icons/x';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from '#app/components/controls/Touchable.js';
-import {Icon} from '#app/components/Icon.js';
+import {Text} from '#app/components/Text.js';
 import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
@@ -25,7 +24,9 @@ export const PickerSlot = memo(function PickerSlot({hero, side, width, isTarget,
         <Touchable aria-label={`Remove ${hero.name}`} onPress={() => onRemove(hero.id)} style={style}>
             {content}
             <View style={[styles.removeBadge, {backgroundColor: colors.surfaceRaised, borderColor: colors.background, right: (width - size) / 2 - SPACING.xs}]}>
-                <Icon icon={X} size={12} />
+                <Text allowFontScaling={false} variant="captionEmphasis">
+                    ×
+                </Text>
             </View>
         </Touchable>
     );
@@ -33,5 +34,5 @@ export const PickerSlot = memo(function PickerSlot({hero, side, width, isTarget,
 
 const styles = StyleSheet.create({
     slot: {alignItems: 'center'},
-    removeBadge: {borderRadius: RADIUS.full, borderWidth: 2, padding: SPACING.xxs, position: 'absolute', top: -SPACING.xs},
+    removeBadge: {alignItems: 'center', borderRadius: RADIUS.full, borderWidth: 2, position: 'absolute', top: -SPACING.xs, width: 20},
 });

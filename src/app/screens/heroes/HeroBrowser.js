@@ -1,4 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
 import {EMPTY_HERO_FILTER, HeroFilterBar} from '#app/components/heroes/HeroFilterBar.js';
@@ -7,7 +8,6 @@ import {HeroTile} from '#app/components/heroes/HeroTile.js';
 import {MyHeroesChip} from '#app/components/heroes/MyHeroesChip.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
 import {useMyHeroes} from '#app/hooks/useMyHeroes.js';
-import {useScrollReset} from '#app/hooks/useScrollReset.js';
 import {filterHeroes} from '#core/heroes/filterHeroes.js';
 import {sortHeroesByName} from '#core/heroes/roster.js';
 
@@ -19,7 +19,6 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
     const [isMyHeroesOnly, setIsMyHeroesOnly] = useState(false);
     const {heroIds, isLoading} = useMyHeroes(isMyHeroesOnly);
     const visibleHeroes = useMemo(() => filterHeroes(sortHeroesByName(heroes), {...filter, heroIds}), [filter, heroIds, heroes]);
-    const listRef = useScrollReset(JSON.stringify([filter, isMyHeroesOnly]));
     const renderTile = useCallback((hero, width) => <HeroTile caption={hero.roles[0]} hero={hero} onPress={onSelect} width={width} />, [onSelect]);
 
     function clearFilters() {
@@ -34,15 +33,17 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
     return (
         <>
             <HeroFilterBar accessory={<MyHeroesChip isSelected={isMyHeroesOnly} onChange={setIsMyHeroesOnly} />} filter={filter} onChange={setFilter} />
-            <HeroGrid
-                heroes={visibleHeroes}
-                ListEmptyComponent={isLoading ? null : <NoMatchingHeroes myHeroIds={heroIds} onClear={clearFilters} />}
-                maxColumnCount={4}
-                minTileWidth={MIN_TILE_WIDTH}
-                ref={listRef}
-                refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
-                renderTile={renderTile}
-            />
+            <DeferredContent>
+                <HeroGrid
+                    filterKey={JSON.stringify([filter, isMyHeroesOnly])}
+                    heroes={visibleHeroes}
+                    ListEmptyComponent={isLoading ? null : <NoMatchingHeroes myHeroIds={heroIds} onClear={clearFilters} />}
+                    maxColumnCount={4}
+                    minTileWidth={MIN_TILE_WIDTH}
+                    refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
+                    renderTile={renderTile}
+                />
+            </DeferredContent>
         </>
     );
 }

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {TabStrip} from '#app/components/controls/TabStrip.js';
 import {Divider} from '#app/components/layout/Divider.js';
@@ -17,6 +17,7 @@ const TAB_OPTIONS = [
 /** The summary of `matches`, above their list by hero or by match. */
 export function MyHeroStatsList({matches, onEditMatch, onOpenHeroMatches}) {
     const [tab, setTab] = useState('heroes');
+    const listTab = useDeferredValue(tab);
     const heroesById = useHeroesById();
     const heroStatistics = useMemo(() => listHeroStatistics(matches, heroesById), [heroesById, matches]);
     const openHeroMatches = useCallback((row) => onOpenHeroMatches(row.hero.id), [onOpenHeroMatches]);
@@ -34,7 +35,7 @@ export function MyHeroStatsList({matches, onEditMatch, onOpenHeroMatches}) {
     );
 
     // The key remounts the list for each tab, which closes the open row and renders only one screen of rows.
-    return <MatchLogList header={header} heroesById={heroesById} key={tab} onEditRow={editRow} {...listPropsByTab[tab]} />;
+    return <MatchLogList header={header} heroesById={heroesById} key={listTab} onEditRow={editRow} {...listPropsByTab[listTab]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import {AdSlot} from '#app/components/AdSlot.js';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {Screen} from '#app/components/layout/Screen.js';
@@ -41,7 +42,9 @@ export function MetaScreen({onOpenHero}) {
             </TabHeader>
             <LastUpdatedBanner feed={feed} />
             <MetaFilters filters={filters} onChange={updateFilters} regions={regions} />
-            <MetaResults feed={feed} filters={filters} onChangeFilters={updateFilters} onOpenHero={onOpenHero} />
+            <DeferredContent>
+                <MetaResults feed={feed} filters={filters} onChangeFilters={updateFilters} onOpenHero={onOpenHero} />
+            </DeferredContent>
             <AdSlot />
         </Screen>
     );

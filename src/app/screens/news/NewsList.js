@@ -2,12 +2,16 @@ import {useCallback, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
 import {Divider} from '#app/components/layout/Divider.js';
+import {useFilteredList} from '#app/hooks/useFilteredList.js';
 import {listPosts} from '#core/news/newsLists.js';
 import {FeaturedPost} from './FeaturedPost.js';
 import {NewsRow} from './NewsRow.js';
 
+const VISIBLE_POST_COUNT = 6;
+
 export function NewsList({posts, category, emptyState, onOpenPost, onRefresh}) {
     const visiblePosts = useMemo(() => listPosts(posts, category), [category, posts]);
+    const listProps = useFilteredList(visiblePosts, category, VISIBLE_POST_COUNT);
     const renderPost = useCallback(
         ({item, index}) => (
             <>
@@ -18,18 +22,16 @@ export function NewsList({posts, category, emptyState, onOpenPost, onRefresh}) {
         [onOpenPost],
     );
 
-    // The key remounts the list when the category changes, which returns to the top and renders only one screen of posts.
     return (
         <FlatList
             contentContainerStyle={styles.content}
-            data={visiblePosts}
-            initialNumToRender={6}
-            key={category}
+            initialNumToRender={VISIBLE_POST_COUNT}
             ListEmptyComponent={emptyState}
             refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
             renderItem={renderPost}
             testID="news-list"
-            windowSize={7}
+            windowSize={3}
+            {...listProps}
         />
     );
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {AdSlot} from '#app/components/AdSlot.js';
 import {ChipGroup} from '#app/components/controls/ChipGroup.js';
 import {createOptions} from '#app/components/controls/options.js';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {Screen} from '#app/components/layout/Screen.js';
@@ -36,13 +37,15 @@ export function NewsScreen({onOpenPost}) {
             {feed.status === 'loading' ? (
                 <NewsSkeleton />
             ) : (
-                <NewsList
-                    category={category}
-                    emptyState={<EmptyNews category={category} feed={feed} onShowAll={() => setCategory(null)} />}
-                    onOpenPost={onOpenPost}
-                    onRefresh={feed.refreshAll}
-                    posts={feed.bodies.posts}
-                />
+                <DeferredContent>
+                    <NewsList
+                        category={category}
+                        emptyState={<EmptyNews category={category} feed={feed} onShowAll={() => setCategory(null)} />}
+                        onOpenPost={onOpenPost}
+                        onRefresh={feed.refreshAll}
+                        posts={feed.bodies.posts}
+                    />
+                </DeferredContent>
             )}
             <AdSlot />
         </Screen>

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {buildMatchupMatrix} from '#core/feed/buildMatchupMatrix.js';
 import {getMatrixKey, getMetaKey, HEROES_KEY} from '#core/feed/feedKeys.js';
 import {pressAndroidBack, pressButton, pressByTestId, pullToRefresh} from '#test/support/appDriver.js';
@@ -82,5 +83,5 @@ test('Android back returns to the same sub-tab of Hero Detail', async () => {
 
     await pressAndroidBack();
 
-    expect(screen.getByRole('tab', {name: 'Lore'})).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, {name: 'Lore'})).toBeSelected();
 });

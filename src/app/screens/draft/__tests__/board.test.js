@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {advanceTime, pressButton, pressByTestId, pressElement} from '#test/support/appDriver.js';
 import {doubleTapElement, launchDraft, launchStoredDraft, listVisibleHeroIds, pressTiles, readStoredLineup} from '#test/support/draftDriver.js';
 import {DOUBLE_TAP_TIMEOUT_MS} from '../useDoubleTapGuard.js';
@@ -65,7 +66,7 @@ describe('the sheet of a filled ally slot', () => {
     test('opens Hero Detail', async () => {
         await pressButton('Hero details');
 
-        expect(screen.getByRole('tab', {name: 'Overview'})).toBeSelected();
+        expect(screen.getByRole(TAB_ROLE, {name: 'Overview'})).toBeSelected();
     });
 
     test('opens the builds of the hero', async () => {

@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {getMatrixKey, getMetaKey} from '#core/feed/feedKeys.js';
 import {starredHeroesRecord} from '#core/heroes/starredHeroesRecord.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
@@ -21,7 +22,7 @@ describe('General picks', () => {
         await launchStoredDraft({enemy: ['kurai']});
         expect(screen.queryByText('General picks')).not.toBeOnTheScreen();
 
-        await pressByRole('tab', 'Synergy');
+        await pressByRole(TAB_ROLE, 'Synergy');
 
         expect(screen.getByText('General picks')).toBeOnTheScreen();
     });

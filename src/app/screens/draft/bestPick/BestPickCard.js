@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {MenuRow} from '#app/components/controls/MenuRow.js';
 import {Touchable} from '#app/components/controls/Touchable.js';
@@ -12,7 +13,7 @@ import {useTheme} from '#app/theme/ThemeProvider.js';
 import {isSideFull} from '#core/draft/lineup.js';
 import {BestPickPanel} from './BestPickPanel.js';
 
-export function BestPickCard({input, onOpenAnalysis, ...panelProps}) {
+export const BestPickCard = memo(function BestPickCard({input, onOpenAnalysis, ...panelProps}) {
     const {colors} = useTheme();
     const borderStyle = {borderColor: tintColor(colors.accent, 0.55)};
 
@@ -44,7 +45,7 @@ export function BestPickCard({input, onOpenAnalysis, ...panelProps}) {
             <BestPickPanel accessory={analysisButton} input={input} {...panelProps} />
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '#app/components/layout/Card.js';
 import {Divider} from '#app/components/layout/Divider.js';
@@ -17,7 +17,7 @@ function formatOpenLanes(openLanes) {
     return openLanes.length === LANES.length ? 'All lanes open' : `Open: ${openLanes.join(', ')}`;
 }
 
-export function DraftBoard({teams, myLane, onOpenPicker, onRemove, onOpenHero, onLogMatch}) {
+export const DraftBoard = memo(function DraftBoard({teams, myLane, onOpenPicker, onRemove, onOpenHero, onLogMatch}) {
     const [selection, setSelection] = useState(null);
 
     function selectSlot(side, hero) {
@@ -47,7 +47,7 @@ export function DraftBoard({teams, myLane, onOpenPicker, onRemove, onOpenHero, o
             )}
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: {paddingTop: SPACING.xxs},

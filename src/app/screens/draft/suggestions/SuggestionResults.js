@@ -9,6 +9,7 @@ import {listGeneralPicks, listSuggestions, SIDE_BY_RELATION} from '#core/draft/s
 import {formatCount} from '#core/format/numbers.js';
 import {GeneralPickRow} from './GeneralPickRow.js';
 import {ListHeading} from './ListHeading.js';
+import {SuggestionList} from './SuggestionList.js';
 import {SuggestionRow} from './SuggestionRow.js';
 
 function formatHeading(relation, heroCount) {
@@ -24,7 +25,7 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
     }
 
     if (input === null) {
-        return <ListSkeleton />;
+        return <ListSkeleton rowCount={4} />;
     }
 
     const {relation} = draft;
@@ -55,9 +56,11 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
         return (
             <>
                 <ListHeading caption={`Win rate · ${region}`} label="General picks" />
-                {rows.map((row) => (
-                    <GeneralPickRow key={row.hero.id} onAdd={onAdd} onOpenHero={onOpenHero} row={row} />
-                ))}
+                <SuggestionList key="general">
+                    {rows.map((row) => (
+                        <GeneralPickRow key={row.hero.id} onAdd={onAdd} onOpenHero={onOpenHero} row={row} />
+                    ))}
+                </SuggestionList>
             </>
         );
     }
@@ -65,9 +68,11 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
     return (
         <>
             <ListHeading caption={getSampleCaption(matrix, rows)} label={formatHeading(relation, heroCount)} />
-            {rows.map((row) => (
-                <SuggestionRow key={row.hero.id} onAdd={onAdd} onOpenHero={onOpenHero} relation={relation} suggestion={row} />
-            ))}
+            <SuggestionList key={relation}>
+                {rows.map((row) => (
+                    <SuggestionRow key={row.hero.id} onAdd={onAdd} onOpenHero={onOpenHero} relation={relation} suggestion={row} />
+                ))}
+            </SuggestionList>
         </>
     );
 }

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {PALETTES} from '#app/theme/colors.js';
 import {GUIDES_KEY} from '#core/feed/feedKeys.js';
 import {settingsRecord} from '#core/settings/settingsRecord.js';
@@ -125,5 +126,5 @@ test('Android back returns to the Guides sub-tab', async () => {
 
     await pressAndroidBack();
 
-    expect(screen.getByRole('tab', {name: 'Guides'})).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, {name: 'Guides'})).toBeSelected();
 });

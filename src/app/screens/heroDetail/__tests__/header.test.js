@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {MetaScreen} from '#app/screens/meta/MetaScreen.js';
 import {getMetaKey, HEROES_KEY} from '#core/feed/feedKeys.js';
 import {starredHeroesRecord} from '#core/heroes/starredHeroesRecord.js';
@@ -72,7 +73,7 @@ test('offline, the banner shows the age of the oldest resource on the screen', a
     await launchHeroDetail('Overview', device);
     await setOffline(device, true);
 
-    await pressByRole('tab', 'Builds');
+    await pressByRole(TAB_ROLE, 'Builds');
 
     expect(getQueriesWithin('hero-detail-screen').getByText(/^Last updated/)).toHaveTextContent(/7 h/);
 });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {BUILDS_KEY, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
 import {advanceTime, launchApp, pressButton, pressByRole, pressByTestId, pullToRefresh} from '#test/support/appDriver.js';
@@ -72,7 +73,7 @@ test('Builds goes from a skeleton to "Connect once to load data" when its first 
     feedServer.faultMode = 'timeout';
     await pressByTestId('tab-heroes');
     await pressByTestId('hero-tile-aldric');
-    await pressByRole('tab', 'Builds');
+    await pressByRole(TAB_ROLE, 'Builds');
     expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
 
     await advanceTime(10000);
@@ -95,7 +96,7 @@ test('Guides shows the guides before the related news has loaded', async () => {
     const {fetchResource} = services.feedClient;
     services.feedClient.fetchResource = (feedKey, etag) => (feedKey === NEWS_KEY ? new Promise(() => {}) : fetchResource(feedKey, etag));
 
-    await pressByRole('tab', 'Guides');
+    await pressByRole(TAB_ROLE, 'Guides');
 
     expect(screen.getByText('Holding the line')).toBeOnTheScreen();
     expect(screen.queryByText('Related news')).not.toBeOnTheScreen();
@@ -105,7 +106,7 @@ test('Guides does not load the news while the guides are loading', async () => {
     const {feedServer} = await launchHeroDetail();
     feedServer.faultMode = 'timeout';
 
-    await pressByRole('tab', 'Guides');
+    await pressByRole(TAB_ROLE, 'Guides');
 
     expect(feedServer.listRequests(NEWS_KEY)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import {Caption} from '#app/components/Caption.js';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {Section} from '#app/components/layout/Section.js';
 import {SectionFeedContent} from '../SectionFeedContent.js';
 import {HeroProfile} from './HeroProfile.js';
@@ -13,14 +14,16 @@ export function OverviewTab({hero, heroes, statistics, trendsFeed, onOpenHero}) 
     return (
         <>
             <HeroProfile hero={hero} />
-            <Section accessory={<Caption>{statsFilterLabel}</Caption>} label="Trend" testID="trend-section">
-                <SectionFeedContent feed={trendsFeed} skeletonHeight={260}>
-                    {({trends}) => <RateHistoryCard hero={hero} trends={trends} />}
-                </SectionFeedContent>
-            </Section>
-            <MatchupSection feed={matrixFeed} filterLabel={matrixFilterLabel} label="Matchups">
-                {(matrix) => <MatchupLists filterLabel={matrixFilterLabel} hero={hero} heroes={heroes} matrix={matrix} onOpenHero={onOpenHero} />}
-            </MatchupSection>
+            <DeferredContent placeholder={null}>
+                <Section accessory={<Caption>{statsFilterLabel}</Caption>} label="Trend" testID="trend-section">
+                    <SectionFeedContent feed={trendsFeed} skeletonHeight={260}>
+                        {({trends}) => <RateHistoryCard hero={hero} trends={trends} />}
+                    </SectionFeedContent>
+                </Section>
+                <MatchupSection feed={matrixFeed} filterLabel={matrixFilterLabel} label="Matchups">
+                    {(matrix) => <MatchupLists filterLabel={matrixFilterLabel} hero={hero} heroes={heroes} matrix={matrix} onOpenHero={onOpenHero} />}
+                </MatchupSection>
+            </DeferredContent>
         </>
     );
 }

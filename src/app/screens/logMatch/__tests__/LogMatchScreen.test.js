@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
 import {advanceTime, dispatchEvent, enterText, launchApp, pressAndroidBack, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
@@ -120,7 +121,7 @@ test.each([
     device = await createDeviceWithMatches([match]);
     device.feedServer.faultMode = faultMode;
     await launchAtRoute('MyHeroStats', device);
-    await pressByRole('tab', 'Matches');
+    await pressByRole(TAB_ROLE, 'Matches');
     await pressByTestId(`match-row-${match.id}`);
 
     await enterText('kills-input', '9');
@@ -135,7 +136,7 @@ describe('a match whose deletion completes during its edit', () => {
         const match = createMatch();
         device = await launchAtRoute('MyHeroStats', await createDeviceWithMatches([match]));
         device.services.recordStorage.set = () => new Promise((resolve) => setTimeout(resolve, 1000));
-        await pressByRole('tab', 'Matches');
+        await pressByRole(TAB_ROLE, 'Matches');
         await pressButton(/^Options for/);
         await pressButton('Delete');
         await pressByTestId('confirm-button');

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {enterText, launchApp, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
 import {createMatches} from '#test/support/matchFixtures.js';
 import {createDeviceWithMatches} from '#test/support/matchLogDriver.js';
@@ -7,7 +8,7 @@ async function openMyStats(matches) {
     await launchApp(await createDeviceWithMatches(matches));
     await pressByTestId('tab-heroes');
     await pressByTestId('hero-tile-aldric');
-    await pressByRole('tab', 'My Stats');
+    await pressByRole(TAB_ROLE, 'My Stats');
 }
 
 test('summarizes only the matches of the hero', async () => {

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
 import {dispatchEvent, launchApp, pressAndroidBack, pressButton, pressByRole, pressByTestId} from '#test/support/appDriver.js';
 import {FIXTURE_HEROES} from '#test/support/feedFixture.js';
@@ -35,7 +36,7 @@ describe('with matches', () => {
     });
 
     test('the Matches tab lists every match, newest first', async () => {
-        await pressByRole('tab', 'Matches');
+        await pressByRole(TAB_ROLE, 'Matches');
 
         expect(listTestIds(/^match-row-/)).toEqual([1, 2, 0].map(getMatchRowId));
     });
@@ -64,7 +65,7 @@ describe('with matches', () => {
     });
 
     test('Delete on a match row removes only that match', async () => {
-        await pressByRole('tab', 'Matches');
+        await pressByRole(TAB_ROLE, 'Matches');
         await swipeRowOpen(getMatchRowId(0));
         await pressButton('Delete');
         await pressByTestId('confirm-button');
@@ -170,7 +171,7 @@ test('Retry shows a log that has become readable', async () => {
 test('renders one screen of rows for 10,000 matches', async () => {
     await launchAtRoute('MyHeroStats', await createDeviceWithMatches(generateMatches(10000, FIXTURE_HEROES)));
 
-    await pressByRole('tab', 'Matches');
+    await pressByRole(TAB_ROLE, 'Matches');
 
     expect(screen.getByLabelText('Games: 10,000')).toBeOnTheScreen();
     expect(screen.getAllByTestId(/^match-row-/)).toHaveLength(10);
