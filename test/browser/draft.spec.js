@@ -63,6 +63,7 @@ test('acceptance check 10: an offline relaunch restores the draft, with the bann
     await pickHeroes(page, 2);
     await closePicker(page);
     await expect(page.getByText('Against 2 enemies')).toBeVisible();
+    await expect(getSuggestions(page)).toHaveCount(10);
     const expectedRows = await getSuggestions(page).allTextContents();
 
     await app.goOffline();
