@@ -1,8 +1,8 @@
 import Palette from 'lucide-react-native/icons/palette';
 import {useCallback} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
-import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {findRelatedHero, sortFanArt} from '#core/news/newsLists.js';
 import {FanArtTile} from './FanArtTile.js';
@@ -15,14 +15,7 @@ export function FanArtGrid({feed, onOpenPiece}) {
         [onOpenPiece, roster],
     );
     const emptyState = (
-        <EmptyState
-            actionLabel="Refresh"
-            icon={Palette}
-            isActionBusy={feed.isRequesting}
-            message="Our favourite pieces from the community appear here once they’re published."
-            onAction={feed.refreshAll}
-            title="No fan art yet"
-        />
+        <EmptyFeed feed={feed} icon={Palette} message="Our favourite pieces from the community appear here once they’re published." title="No fan art yet" />
     );
 
     return (

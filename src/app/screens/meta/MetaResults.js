@@ -1,8 +1,8 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import {useMemo} from 'react';
 import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
-import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {ListSkeleton} from '#app/components/layout/ListSkeleton.js';
 import {useMyHeroes} from '#app/hooks/useMyHeroes.js';
 import {formatRank} from '#core/format/labels.js';
@@ -36,12 +36,10 @@ export function MetaResults({feed, filters, onChangeFilters, onOpenHero}) {
         }
 
         return (
-            <EmptyState
-                actionLabel="Refresh"
+            <EmptyFeed
+                feed={feed}
                 icon={ChartColumn}
-                isActionBusy={feed.isRequesting}
                 message={`Nothing is published for ${filterName}. Try another rank or region.`}
-                onAction={feed.refreshAll}
                 title="No data for this rank and region yet"
             />
         );

@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
-import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {ListSkeleton} from '#app/components/layout/ListSkeleton.js';
 import {formatRankAndPeriod, getSampleCaption} from '#core/draft/draftLabels.js';
 import {isMatrixEmpty} from '#core/draft/pairScores.js';
@@ -35,12 +35,10 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
 
     if (isGeneral ? stats.length === 0 : isMatrixEmpty(matrix)) {
         return (
-            <EmptyState
-                actionLabel="Refresh"
+            <EmptyFeed
+                feed={feed}
                 icon={ChartColumn}
-                isActionBusy={feed.isRequesting}
                 message={`None are published for ${formatRankAndPeriod(draft)}. Try another rank or date range.`}
-                onAction={feed.refreshAll}
                 title={isGeneral ? 'No win rates yet' : 'No matchups yet'}
             />
         );

@@ -1,8 +1,8 @@
 import Hammer from 'lucide-react-native/icons/hammer';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {listHeroBuilds} from '#core/heroDetail/heroContent.js';
 import {CardSkeleton} from '../CardSkeleton.js';
-import {EmptyTab} from '../EmptyTab.js';
 import {BuildCard} from './BuildCard.js';
 
 export function BuildsTab({hero, items, feed}) {
@@ -10,7 +10,7 @@ export function BuildsTab({hero, items, feed}) {
         const heroBuilds = listHeroBuilds(builds, items, hero.id);
 
         if (heroBuilds.length === 0) {
-            return <EmptyTab feed={feed} icon={Hammer} message={`Item sets for ${hero.name} haven’t been published.`} title="No builds yet" />;
+            return <EmptyFeed feed={feed} icon={Hammer} message={`Item sets for ${hero.name} haven’t been published.`} title="No builds yet" />;
         }
 
         return heroBuilds.map((build) => <BuildCard build={build} key={build.id} />);

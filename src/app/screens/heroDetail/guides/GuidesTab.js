@@ -1,11 +1,11 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {NewsRow} from '#app/screens/news/NewsRow.js';
 import {listHeroGuides, listHeroNews} from '#core/heroDetail/heroContent.js';
 import {CardSkeleton} from '../CardSkeleton.js';
-import {EmptyTab} from '../EmptyTab.js';
 import {NoticeCard} from '../NoticeCard.js';
 import {GuideRow} from './GuideRow.js';
 
@@ -17,7 +17,7 @@ export function GuidesTab({hero, feed, posts, onOpenGuide, onOpenPost}) {
         const emptyMessage = `Articles and videos for ${hero.name} haven’t been published.`;
 
         if (heroGuides.length === 0 && heroPosts.length === 0) {
-            return <EmptyTab feed={feed} icon={BookOpen} message={emptyMessage} title="No guides yet" />;
+            return <EmptyFeed feed={feed} icon={BookOpen} message={emptyMessage} title="No guides yet" />;
         }
 
         return (

@@ -1,17 +1,17 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {StyleSheet, View} from 'react-native';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {Icon} from '#app/components/Icon.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {listLoreParagraphs} from '#core/heroDetail/heroContent.js';
-import {EmptyTab} from '../EmptyTab.js';
 
 export function LoreTab({hero, feed}) {
     const paragraphs = listLoreParagraphs(hero.lore);
 
     if (paragraphs.length === 0) {
-        return <EmptyTab feed={feed} icon={ScrollText} message={`The story of ${hero.name} hasn’t been published.`} title="No lore yet" />;
+        return <EmptyFeed feed={feed} icon={ScrollText} message={`The story of ${hero.name} hasn’t been published.`} title="No lore yet" />;
     }
 
     return (

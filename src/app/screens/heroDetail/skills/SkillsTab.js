@@ -1,9 +1,9 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {listHeroCombos, listHeroSkills} from '#core/heroDetail/heroContent.js';
-import {EmptyTab} from '../EmptyTab.js';
 import {NoticeCard} from '../NoticeCard.js';
 import {ComboCard} from './ComboCard.js';
 import {SkillRow} from './SkillRow.js';
@@ -14,7 +14,7 @@ export function SkillsTab({hero, feed}) {
     const combos = listHeroCombos(roster.combos, hero.id);
 
     if (skills.length === 0 && combos.length === 0) {
-        return <EmptyTab feed={feed} icon={Sparkles} message={`Skills and combos for ${hero.name} haven’t been published.`} title="No skills yet" />;
+        return <EmptyFeed feed={feed} icon={Sparkles} message={`Skills and combos for ${hero.name} haven’t been published.`} title="No skills yet" />;
     }
 
     return (
