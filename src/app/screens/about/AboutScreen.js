@@ -1,6 +1,7 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {StyleSheet, View} from 'react-native';
+import {LinkRow} from '#app/components/controls/LinkRow.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {ScrollContent} from '#app/components/layout/ScrollContent.js';
@@ -8,7 +9,6 @@ import {Section} from '#app/components/layout/Section.js';
 import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {LinkRow} from '../more/LinkRow.js';
 import {AppMark} from './AppMark.js';
 import {PrivacyNote} from './PrivacyNote.js';
 import {StatementRow} from './StatementRow.js';

@@ -2,13 +2,13 @@ import BookX from 'lucide-react-native/icons/book-x';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
+import {ArticleSkeleton} from '#app/components/layout/ArticleSkeleton.js';
 import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {useFeed} from '#app/hooks/useFeed.js';
 import {GUIDES_KEY, HEROES_KEY} from '#core/feed/feedKeys.js';
 import {indexHeroesById} from '#core/heroes/roster.js';
-import {ArticleSkeleton} from './ArticleSkeleton.js';
 import {ArticleView} from './ArticleView.js';
 import {VideoView} from './VideoView.js';
 

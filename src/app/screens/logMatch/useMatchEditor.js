@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useToast} from '#app/components/overlays/ToastProvider.js';
+import {useHeroesById} from '#app/hooks/useHeroesById.js';
 import {useRecord} from '#app/hooks/useRecord.js';
 import {useServices} from '#app/hooks/useServices.js';
 import {saveMatch} from '#app/store/matches/matchThunks.js';
@@ -16,7 +17,6 @@ import {
     validateMatchForm,
 } from '#core/matches/matchForm.js';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
-import {useHeroesById} from '../matchLog/useHeroesById.js';
 
 /**
  * @typedef {object} MatchEditor

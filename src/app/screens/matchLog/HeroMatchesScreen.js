@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 import {Button} from '#app/components/controls/Button.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {StackHeader} from '#app/components/layout/StackHeader.js';
+import {useHeroesById} from '#app/hooks/useHeroesById.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {MatchLogContent} from './MatchLogContent.js';
 import {MatchLogList} from './MatchLogList.js';
 import {createMatchRow} from './rowModels.js';
 import {SummaryCard} from './SummaryCard.js';
-import {useHeroesById} from './useHeroesById.js';
 import {useMatches} from './useMatches.js';
 
 export function HeroMatchesScreen({heroId, onBack, onLogMatch, onEditMatch, onOpenHero}) {

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '#app/components/controls/Button.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Section} from '#app/components/layout/Section.js';
+import {useHeroesById} from '#app/hooks/useHeroesById.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {MatchLogProblem} from './MatchLogProblem.js';
 import {NoMatches} from './NoMatches.js';
@@ -10,7 +11,6 @@ import {RowContent} from './RowContent.js';
 import {createMatchRow} from './rowModels.js';
 import {SummaryCard} from './SummaryCard.js';
 import {SummarySkeleton} from './SummarySkeleton.js';
-import {useHeroesById} from './useHeroesById.js';
 import {useMatches} from './useMatches.js';
 
 const RECENT_MATCH_COUNT = 3;

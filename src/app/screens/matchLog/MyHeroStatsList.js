@@ -2,12 +2,12 @@ import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {TabStrip} from '#app/components/controls/TabStrip.js';
 import {Divider} from '#app/components/layout/Divider.js';
+import {useHeroesById} from '#app/hooks/useHeroesById.js';
 import {SCREEN_MARGIN} from '#app/theme/metrics.js';
 import {listHeroStatistics} from '#core/matches/matchStatistics.js';
 import {MatchLogList} from './MatchLogList.js';
 import {createHeroRow, createMatchRow} from './rowModels.js';
 import {SummaryCard} from './SummaryCard.js';
-import {useHeroesById} from './useHeroesById.js';
 
 const TAB_OPTIONS = [
     {value: 'heroes', label: 'Heroes'},

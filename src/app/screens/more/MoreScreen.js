@@ -5,13 +5,13 @@ import Info from 'lucide-react-native/icons/info';
 import Palette from 'lucide-react-native/icons/palette';
 import Settings from 'lucide-react-native/icons/settings';
 import {StyleSheet, View} from 'react-native';
+import {LinkRow} from '#app/components/controls/LinkRow.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {ScrollContent} from '#app/components/layout/ScrollContent.js';
 import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {FeatureCard} from './FeatureCard.js';
-import {LinkRow} from './LinkRow.js';
 
 export function MoreScreen({onOpenRoute}) {
     function createLinkProps(routeName) {

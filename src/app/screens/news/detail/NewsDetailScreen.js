@@ -1,11 +1,11 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
+import {ArticleSkeleton} from '#app/components/layout/ArticleSkeleton.js';
 import {EmptyState} from '#app/components/layout/EmptyState.js';
 import {Screen} from '#app/components/layout/Screen.js';
 import {StackHeader} from '#app/components/layout/StackHeader.js';
 import {useFeed} from '#app/hooks/useFeed.js';
-import {ArticleSkeleton} from '#app/screens/guideViewer/ArticleSkeleton.js';
 import {HEROES_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
 import {listRelatedHeroes} from '#core/news/newsLists.js';
 import {PostContent} from './PostContent.js';

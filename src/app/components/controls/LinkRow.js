@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {MenuRow} from '#app/components/controls/MenuRow.js';
-import {Icon} from '#app/components/Icon.js';
+import {Icon} from '../Icon.js';
+import {MenuRow} from './MenuRow.js';
 
 /** A menu row that opens another screen. */
 export function LinkRow({label, description, ...rowProps}) {

@@ -1,6 +1,6 @@
-import {useFeed} from '#app/hooks/useFeed.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {indexHeroesById} from '#core/heroes/roster.js';
+import {useFeed} from './useFeed.js';
 
 const NO_HEROES = [];
 

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Skeleton} from '#app/components/layout/Skeleton.js';
-import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {Skeleton} from './Skeleton.js';
+import {SkeletonBlock} from './SkeletonBlock.js';
 
 const LINE_WIDTHS = ['100%', '94%', '98%', '60%', '96%', '100%', '72%'];
 
