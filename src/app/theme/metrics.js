@@ -4,5 +4,6 @@ export const SCREEN_MARGIN = SPACING.lg;
 export const TOUCH_TARGET = 44;
 export const ROW_HEIGHT = 64;
 export const ROW_PORTRAIT_SIZE = 44;
+export const COMPACT_ROW_PORTRAIT_SIZE = 36;
 export const OPACITY = {pressed: 0.6, disabled: 0.35};
 export const TAB_BAR_HEIGHT = 58;

@@ -6,6 +6,10 @@ export function formatRank(rank) {
     return rank === 'All' ? 'All ranks' : rank.replace(/([a-z])([A-Z])/g, '$1 $2');
 }
 
+export function formatRankAndRegion({rank, region}) {
+    return `${formatRank(rank)} · ${region}`;
+}
+
 export function formatRoles(hero) {
     return hero.roles.join(' / ');
 }

@@ -2,10 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
-import {ROW_HEIGHT, ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
+import {COMPACT_ROW_PORTRAIT_SIZE, ROW_HEIGHT, ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
 import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
-
-const COMPACT_PORTRAIT_SIZE = 36;
 
 /** @param {{row: import('./rowModels.js').RowModel}} props */
 export function RowContent({row: {hero, details, figures}}) {
@@ -13,7 +11,7 @@ export function RowContent({row: {hero, details, figures}}) {
 
     return (
         <View style={styles.row}>
-            <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
+            <HeroPortrait hero={hero} size={isCompact ? COMPACT_ROW_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
             <View style={styles.identity}>
                 <Text variant={isCompact ? 'detailEmphasis' : 'emphasis'}>{hero.name}</Text>
                 <Text color="textSecondary" variant="caption">

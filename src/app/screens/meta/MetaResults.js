@@ -5,7 +5,7 @@ import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
 import {ListSkeleton} from '#app/components/layout/ListSkeleton.js';
 import {useMyHeroes} from '#app/hooks/useMyHeroes.js';
-import {formatRank} from '#core/format/labels.js';
+import {formatRankAndRegion} from '#core/format/labels.js';
 import {filterHeroes} from '#core/heroes/filterHeroes.js';
 import {buildMetaRows, sortMetaRows} from '#core/meta/metaRows.js';
 import {MetaTable} from './MetaTable.js';
@@ -13,7 +13,7 @@ import {MetaTable} from './MetaTable.js';
 /** The list area of Meta: the table, or the reason why it has no rows. */
 export function MetaResults({feed, filters, onChangeFilters, onOpenHero}) {
     const {roster, stats, trends} = feed.bodies;
-    const {rank, region, lane, sortKey, isMyHeroesOnly} = filters;
+    const {lane, sortKey, isMyHeroesOnly} = filters;
     const {heroIds, isLoading: areMyHeroesLoading} = useMyHeroes(isMyHeroesOnly);
     const rows = useMemo(
         () => (roster && stats ? sortMetaRows(buildMetaRows({heroes: filterHeroes(roster.heroes, {lane, heroIds}), stats, trends}), sortKey) : []),
@@ -21,7 +21,7 @@ export function MetaResults({feed, filters, onChangeFilters, onOpenHero}) {
     );
 
     function renderEmptyState() {
-        const filterName = `${formatRank(rank)} · ${region}`;
+        const filterName = formatRankAndRegion(filters);
 
         if (feed.status === 'loading' || areMyHeroesLoading) {
             return <ListSkeleton />;

@@ -5,14 +5,12 @@ import {Touchable} from '#app/components/controls/Touchable.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {TierBadge} from '#app/components/heroes/TierBadge.js';
 import {Text} from '#app/components/Text.js';
-import {ROW_HEIGHT, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {COMPACT_ROW_PORTRAIT_SIZE, ROW_HEIGHT, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {getScoreColor, getWinRateColor} from '#app/theme/valueColors.js';
 import {RATE_KEYS} from '#core/feed/enums.js';
 import {RATE_LABELS} from '#core/format/labels.js';
 import {formatRate, formatScore, formatTrend, getDisplayedSign} from '#core/format/numbers.js';
 import {RateCell} from './RateCell.js';
-
-const COMPACT_PORTRAIT_SIZE = 36;
 
 function describeRow({hero, stat, tier, isLowSample, winRateChange}) {
     const parts = [
@@ -39,7 +37,7 @@ export const MetaRow = memo(function MetaRow({row, position, sortKey, scaleRate,
                     {position}
                 </Text>
             )}
-            <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
+            <HeroPortrait hero={hero} size={isCompact ? COMPACT_ROW_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
             <View style={styles.identity}>
                 <Text style={styles.name} variant={isCompact ? 'detailEmphasis' : 'emphasis'}>
                     {hero.name}

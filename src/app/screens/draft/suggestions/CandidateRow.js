@@ -4,10 +4,8 @@ import {Touchable} from '#app/components/controls/Touchable.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
-import {ROW_HEIGHT, ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
+import {COMPACT_ROW_PORTRAIT_SIZE, ROW_HEIGHT, ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
 import {PlacementButton} from './PlacementButton.js';
-
-const COMPACT_PORTRAIT_SIZE = 36;
 
 /**
  * A hero that can be added to `side`. `figure` is the element that shows its score or rate, and `description` is that
@@ -19,7 +17,7 @@ export function CandidateRow({hero, side = 'ally', figure, description, tags = [
     return (
         <View style={styles.row}>
             <Touchable aria-label={[hero.name, ...hero.lanes, ...tags, description].join(', ')} onPress={() => onOpenHero(hero.id)} style={styles.summary}>
-                <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
+                <HeroPortrait hero={hero} size={isCompact ? COMPACT_ROW_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
                 <View style={styles.text}>
                     <View style={styles.headline}>
                         <View style={styles.identity}>
