@@ -16,6 +16,11 @@ export function compareStrings(first, second) {
     return first < second ? -1 : 1;
 }
 
+/** Returns a copy of `records` by descending `dateField`, which holds an ISO date or timestamp. */
+export function sortNewestFirst(records, dateField) {
+    return [...records].sort((first, second) => compareStrings(second[dateField], first[dateField]));
+}
+
 /** Wraps `computeValue` so that it runs once per argument, which must be an immutable object. */
 export function memoizeByObject(computeValue) {
     const valueByObject = new WeakMap();

@@ -1,14 +1,10 @@
-import {compareStrings, indexByField} from '../collections.js';
+import {indexByField, sortNewestFirst} from '../collections.js';
 import {formatNumber} from '../format/numbers.js';
 
 const MAX_POST_COUNT = 5;
 
 function filterByHero(records, heroId) {
     return records.filter((record) => record.heroId === heroId);
-}
-
-function compareNewestFirst(first, second) {
-    return compareStrings(second.publishedAt, first.publishedAt);
 }
 
 export function listHeroSkills(skills, heroId) {
@@ -27,14 +23,13 @@ export function listHeroBuilds(builds, items, heroId) {
 }
 
 export function listHeroGuides(guides, heroId) {
-    return filterByHero(guides, heroId).sort(compareNewestFirst);
+    return sortNewestFirst(filterByHero(guides, heroId), 'publishedAt');
 }
 
 export function listHeroNews(posts, heroId) {
-    return posts
-        .filter((post) => post.heroIds.includes(heroId))
-        .sort(compareNewestFirst)
-        .slice(0, MAX_POST_COUNT);
+    const heroPosts = posts.filter((post) => post.heroIds.includes(heroId));
+
+    return sortNewestFirst(heroPosts, 'publishedAt').slice(0, MAX_POST_COUNT);
 }
 
 export function listLoreParagraphs(lore) {

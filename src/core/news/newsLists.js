@@ -1,9 +1,5 @@
-import {compareStrings, memoizeByObject} from '../collections.js';
+import {memoizeByObject, sortNewestFirst} from '../collections.js';
 import {indexHeroesById} from '../heroes/roster.js';
-
-function sortNewestFirst(records, dateField) {
-    return [...records].sort((first, second) => compareStrings(second[dateField], first[dateField]));
-}
 
 const sortPosts = memoizeByObject((posts) => sortNewestFirst(posts, 'publishedAt'));
 
