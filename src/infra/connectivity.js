@@ -1,4 +1,4 @@
-function toConnectionState({type, details}) {
+function getConnectionState({type, details}) {
     return {
         // `isConnected` is also false for the type 'unknown', which is not evidence of being offline.
         isOffline: type === 'none',
@@ -21,7 +21,7 @@ export function createConnectivity({netInfo}) {
 
         // NetInfo also reports changes of signal strength, and can deliver the initial state after the listener is removed.
         const removeListener = netInfo.addEventListener((netInfoState) => {
-            const state = toConnectionState(netInfoState);
+            const state = getConnectionState(netInfoState);
 
             if (isSubscribed && (state.isOffline !== previousState?.isOffline || state.isMetered !== previousState?.isMetered)) {
                 previousState = state;

@@ -1,6 +1,7 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
-import {fromPickerDate, toPickerDate} from './pickerDates.js';
+import {getCalendarDate} from '#core/format/dates.js';
+import {createPickerDate} from './createPickerDate.js';
 
 /**
  * The Android date dialog, open while this component is mounted. Its colours come from AppTheme in styles.xml.
@@ -8,9 +9,9 @@ import {fromPickerDate, toPickerDate} from './pickerDates.js';
  * @param {import('#core/ports.js').DatePickerProps} props
  */
 export function DialogDatePicker({value, onSelect, onDismiss}) {
-    const handleValueChange = useEffectEvent((_, date) => onSelect(fromPickerDate(date)));
+    const handleValueChange = useEffectEvent((_, date) => onSelect(getCalendarDate(date)));
     const handleDismiss = useEffectEvent(() => onDismiss());
-    const getInitialDate = useEffectEvent(() => toPickerDate(value));
+    const getInitialDate = useEffectEvent(() => createPickerDate(value));
 
     useEffect(() => {
         DateTimePickerAndroid.open({mode: 'date', value: getInitialDate(), onValueChange: handleValueChange, onDismiss: handleDismiss, onError: handleDismiss});

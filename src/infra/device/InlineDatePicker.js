@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {StyleSheet} from 'react-native';
-import {fromPickerDate, toPickerDate} from './pickerDates.js';
+import {getCalendarDate} from '#core/format/dates.js';
+import {createPickerDate} from './createPickerDate.js';
 
 /**
  * The iOS calendar.
@@ -14,11 +15,11 @@ export function InlineDatePicker({value, colorScheme, accentColor, onSelect, onD
             display="inline"
             mode="date"
             onDismiss={onDismiss}
-            onValueChange={(_, date) => onSelect(fromPickerDate(date))}
+            onValueChange={(_, date) => onSelect(getCalendarDate(date))}
             style={styles.calendar}
             testID="inline-date-picker"
             themeVariant={colorScheme}
-            value={toPickerDate(value)}
+            value={createPickerDate(value)}
         />
     );
 }
