@@ -1,7 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import {BlankAdBanner} from '#app/components/BlankAdBanner.js';
-import {advanceTime, dispatchEvent, launchApp, pressButton, pressByTestId} from '#test/support/appDriver.js';
-import {openFromMore} from '#test/support/newsDriver.js';
+import {advanceTime, dispatchEvent, launchApp, openFromMore, pressButton, pressByTestId} from '#test/support/appDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
 const INCLUDE_HIDDEN = {includeHiddenElements: true};

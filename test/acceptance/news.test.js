@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {finishPrefetch, launchApp, pressByRole, pressByTestId, setOffline} from '#test/support/appDriver.js';
+import {finishPrefetch, launchApp, openFromMore, pressByRole, pressByTestId, setOffline} from '#test/support/appDriver.js';
 import {createNewsPost} from '#test/support/factories.js';
-import {launchNews, openFromMore} from '#test/support/newsDriver.js';
+import {launchNews} from '#test/support/newsDriver.js';
 
 function expectCachedContent(screenTestId, contentPattern) {
     expect(screen.getByTestId(screenTestId)).toHaveTextContent(contentPattern);

@@ -2,10 +2,10 @@ import {screen} from '@testing-library/react-native';
 import {FAN_ART_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
 import {createMediaCache} from '#infra/mediaCache.js';
 import {FAKE_FEED_URL} from '#test/fakes/feedServer.js';
-import {dispatchEvent, finishPrefetch, launchApp, pressByTestId, setOffline} from '#test/support/appDriver.js';
+import {dispatchEvent, finishPrefetch, launchApp, openFromMore, pressByTestId, setOffline} from '#test/support/appDriver.js';
 import {createFanArt, createImagePath, createNewsPost} from '#test/support/factories.js';
 import {createFileDevice} from '#test/support/fileDevice.js';
-import {openFromMore, scrollPager} from '#test/support/newsDriver.js';
+import {scrollPager} from '#test/support/newsDriver.js';
 
 const [COVER_PATH, GALLERY_PATH, BODY_PATH, FAN_ART_PATH] = [500, 501, 502, 503].map(createImagePath);
 

@@ -1,5 +1,6 @@
+import {openFromMore} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {openFromMore, openNews} from './support/newsSteps.js';
+import {openNews} from './support/newsSteps.js';
 
 async function expectBanner(page, screenTestId) {
     await expect(page.getByTestId(screenTestId).getByTestId('ad-banner')).toBeVisible();

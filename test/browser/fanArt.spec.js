@@ -1,7 +1,8 @@
 import {FAN_ART_KEY} from '#core/feed/feedKeys.js';
 import {sortFanArt} from '#core/news/newsLists.js';
+import {openFromMore} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {expectDecodedImages, openFromMore} from './support/newsSteps.js';
+import {expectDecodedImages} from './support/newsSteps.js';
 
 let pieces;
 

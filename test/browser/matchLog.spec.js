@@ -1,12 +1,13 @@
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {createMatch} from '#test/support/factories.js';
 import {generateMatches} from '#test/support/matchFixtures.js';
+import {openFromMore} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {createMatchRecords, fillNewMatch, openMoreRoute, selectMatchDate} from './support/matchLogSteps.js';
+import {createMatchRecords, fillNewMatch, selectMatchDate} from './support/matchLogSteps.js';
 
 async function openMyHeroStats(app, page, matches) {
     await app.launch({records: matches && createMatchRecords(matches)});
-    await openMoreRoute(page, 'MyHeroStats');
+    await openFromMore(page, 'MyHeroStats');
 }
 
 async function openLongList(app, page) {
@@ -96,7 +97,7 @@ test.describe('in Manila', () => {
         await expect(page.getByText('Match saved')).toBeVisible();
 
         await app.relaunch();
-        await openMoreRoute(page, 'MyHeroStats');
+        await openFromMore(page, 'MyHeroStats');
         await page.getByRole('tab', {name: 'Matches'}).click();
 
         await expect(page.getByTestId(/^match-row-/)).toContainText('9 Jan 2027');
@@ -120,7 +121,7 @@ test('acceptance check 10: after an offline relaunch, a match is logged with the
     await expect(page.getByTestId(/^meta-row-/).first()).toBeVisible();
     await app.goOffline();
     await app.relaunch();
-    await openMoreRoute(page, 'MyHeroStats');
+    await openFromMore(page, 'MyHeroStats');
 
     await fillNewMatch(page);
     await page.getByRole('button', {name: 'Save'}).click();

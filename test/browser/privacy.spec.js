@@ -1,8 +1,9 @@
 import {QUESTION_DURATION_MS} from '#core/quiz/quizRules.js';
 import {createMatch} from '#test/support/factories.js';
+import {openFromMore} from './support/controls.js';
 import {listPrefetchedResources} from './support/feedResources.js';
 import {expect, test} from './support/fixtures.js';
-import {createMatchRecords, exportBackupFile, fillNewMatch, importBackupFile, openMoreRoute} from './support/matchLogSteps.js';
+import {createMatchRecords, exportBackupFile, fillNewMatch, importBackupFile} from './support/matchLogSteps.js';
 
 const STALE_AGE_MS = 7 * 60 * 60 * 1000;
 const BROWSER_HEADER_PATTERN = /^(accept|accept-language|origin|referer|user-agent|sec-.*)$/;
@@ -28,7 +29,7 @@ function recordTraffic(page, baseURL) {
 }
 
 async function exerciseMatchLog(page) {
-    await openMoreRoute(page, 'MyHeroStats');
+    await openFromMore(page, 'MyHeroStats');
     await fillNewMatch(page, {heroId: 'brumm'});
     await page.getByRole('button', {name: 'Save'}).click();
     await page.getByRole('button', {name: 'Options for Aldric'}).click();
@@ -38,14 +39,14 @@ async function exerciseMatchLog(page) {
 }
 
 async function exerciseSettings(page) {
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
     await page.getByRole('radio', {name: 'Light'}).click();
     await importBackupFile(page, await exportBackupFile(page));
     await expect(page.getByText('Already up to date')).toBeVisible();
 }
 
 async function exerciseQuiz(page) {
-    await openMoreRoute(page, 'QuizSetup');
+    await openFromMore(page, 'QuizSetup');
     await page.getByRole('button', {name: 'Start quiz'}).click();
     await page.getByTestId('quiz-option-0').click();
 
@@ -56,7 +57,7 @@ async function exerciseQuiz(page) {
 }
 
 async function exerciseRandomTeam(page) {
-    await openMoreRoute(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await page.getByRole('button', {name: 'Generate'}).click();
     await expect(page.getByTestId('random-hero-name')).toHaveCount(5);
 }

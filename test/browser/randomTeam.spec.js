@@ -1,7 +1,8 @@
 import {LANES} from '#core/feed/enums.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
+import {openFromMore} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {generateTeams, listTeamNames, openGame, toggleLock} from './support/gameSteps.js';
+import {generateTeams, listTeamNames, toggleLock} from './support/gameSteps.js';
 
 test('acceptance check 10: after an offline relaunch, Random Team shows the banner and draws from the cached roster', async ({app, page}) => {
     await app.launch();
@@ -9,7 +10,7 @@ test('acceptance check 10: after an offline relaunch, Random Team shows the bann
     await app.goOffline();
     await app.relaunch();
 
-    await openGame(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await page.getByRole('radio', {name: 'Two teams'}).click();
     await generateTeams(page);
 
@@ -21,7 +22,7 @@ test('acceptance check 12: with one per lane, the locked hero stays and the othe
     const {heroes} = await app.fetchFeedBody(HEROES_KEY);
 
     await app.launch();
-    await openGame(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await page.getByRole('switch', {name: 'One per lane'}).click();
     await toggleLock(page, 0, 2);
     const previousNames = await listTeamNames(page, 0);

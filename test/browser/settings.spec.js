@@ -1,11 +1,12 @@
 import {createMatch} from '#test/support/factories.js';
+import {openFromMore} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
-import {createMatchRecords, exportBackupFile, importBackupFile, importBackupText, openMoreRoute} from './support/matchLogSteps.js';
+import {createMatchRecords, exportBackupFile, importBackupFile, importBackupText} from './support/matchLogSteps.js';
 
 test('the System theme follows the device', async ({app, page}) => {
     await page.emulateMedia({colorScheme: 'light'});
     await app.launch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
 
     await page.getByRole('radio', {name: 'System'}).click();
     await expect(page.getByTestId('settings-screen')).toHaveCSS('background-color', 'rgb(244, 245, 249)');
@@ -16,10 +17,10 @@ test('the System theme follows the device', async ({app, page}) => {
 
 test('an exported file restores the matches to an empty log', async ({app, page}) => {
     await app.launch({records: createMatchRecords([createMatch()])});
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
     const backupPath = await exportBackupFile(page);
     await app.launch({records: createMatchRecords([])});
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
 
     await importBackupFile(page, backupPath);
 
@@ -31,7 +32,7 @@ test('an exported file restores the matches to an empty log', async ({app, page}
 
 test('importing another kind of file names the cause', async ({app, page}) => {
     await app.launch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
 
     await importBackupText(page, '{"matches": []}');
 
@@ -40,7 +41,7 @@ test('importing another kind of file names the cause', async ({app, page}) => {
 
 test('"Download everything for offline" completes and updates the cache size', async ({app, page}) => {
     await app.launch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
 
     await page.getByTestId('download-everything-button').click();
 
@@ -53,7 +54,7 @@ test('with the cache cleared and no connection, the matches remain', async ({app
     await expect(page.getByTestId(/^meta-row-/).first()).toBeVisible();
     await app.goOffline();
     await app.relaunch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
 
     await page.getByTestId('clear-cache-button').click();
     await page.getByTestId('confirm-button').click();
@@ -61,6 +62,6 @@ test('with the cache cleared and no connection, the matches remain', async ({app
 
     await app.relaunch();
     await expect(page.getByText('Connect once to load data')).toBeVisible();
-    await openMoreRoute(page, 'MyHeroStats');
+    await openFromMore(page, 'MyHeroStats');
     await expect(page.getByTestId('hero-stats-row-aldric')).toContainText('Aldric');
 });

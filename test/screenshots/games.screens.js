@@ -1,5 +1,6 @@
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
-import {answerLaneQuestion, expireQuestion, finishFeedback, freezeClock, generateTeams, openGame, startQuiz, toggleLock} from '../browser/support/gameSteps.js';
+import {openFromMore} from '../browser/support/controls.js';
+import {answerLaneQuestion, expireQuestion, finishFeedback, freezeClock, generateTeams, startQuiz, toggleLock} from '../browser/support/gameSteps.js';
 import {expect, test} from './support/fixtures.js';
 
 const LAST_PLAYED = '2027-01-08T12:00:00.000Z';
@@ -30,10 +31,10 @@ async function playLaneQuiz({app, page}, correctCount) {
 }
 
 async function captureBothGames({page, captureScreen}, stateName) {
-    await openGame(page, 'QuizSetup');
+    await openFromMore(page, 'QuizSetup');
     await captureScreen(`games-quiz-${stateName}`);
     await page.getByRole('button', {name: 'Back'}).click();
-    await openGame(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await captureScreen(`games-team-${stateName}`);
 }
 
@@ -41,7 +42,7 @@ test.beforeEach(({page}) => freezeClock(page));
 
 test('quiz setup and each mode', async ({app, page, captureScreen}) => {
     await app.launch({records: {quizScores: {schemaVersion: 1, value: QUIZ_SCORES}}});
-    await openGame(page, 'QuizSetup');
+    await openFromMore(page, 'QuizSetup');
     await captureScreen('games-quiz-setup');
 
     for (const modeLabel of ['Portrait', 'Name', 'Role', 'Lane', 'Attributes']) {
@@ -55,7 +56,7 @@ test('quiz setup and each mode', async ({app, page, captureScreen}) => {
 
 test('quiz results', async ({app, page, captureScreen}) => {
     await app.launch();
-    await openGame(page, 'QuizSetup');
+    await openFromMore(page, 'QuizSetup');
     await startQuiz(page, 'Lane');
     await playLaneQuiz({app, page}, 7);
     await captureScreen('games-result');
@@ -66,7 +67,7 @@ test('quiz results', async ({app, page, captureScreen}) => {
 
 test('quiz with unreadable scores', async ({app, page, captureScreen}) => {
     await app.launch({records: {quizScores: {schemaVersion: 1, value: 'corrupt'}}});
-    await openGame(page, 'QuizSetup');
+    await openFromMore(page, 'QuizSetup');
     await captureScreen('games-quiz-unreadable-scores');
     await startQuiz(page, 'Lane');
     await playLaneQuiz({app, page}, 0);
@@ -75,7 +76,7 @@ test('quiz with unreadable scores', async ({app, page, captureScreen}) => {
 
 test('random team', async ({app, page, captureScreen}) => {
     await app.launch();
-    await openGame(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await captureScreen('games-team-initial');
     await page.getByRole('switch', {name: 'One per lane'}).click();
     await generateTeams(page);
@@ -88,7 +89,7 @@ test('random team', async ({app, page, captureScreen}) => {
 test('random team with too few heroes for two teams', async ({app, page, captureScreen}) => {
     await replaceHeroes({app, page}, (heroes) => heroes.slice(0, 7));
     await app.launch();
-    await openGame(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await page.getByRole('radio', {name: 'Two teams'}).click();
     await generateTeams(page);
     await captureScreen('games-team-second-empty');
@@ -99,12 +100,12 @@ test('games with the longest names and broken images', async ({app, page, captur
     await page.route(/\/media\//, (route) => route.abort());
     await replaceHeroes({app, page}, (heroes) => heroes.map((hero) => ({...hero, name: `${hero.name.split(' ')[0]} and Bramble`})));
     await app.launch();
-    await openGame(page, 'RandomTeam');
+    await openFromMore(page, 'RandomTeam');
     await page.getByRole('radio', {name: 'Two teams'}).click();
     await generateTeams(page);
     await captureScreen('games-team-longest');
     await page.getByRole('button', {name: 'Back'}).click();
-    await openGame(page, 'QuizSetup');
+    await openFromMore(page, 'QuizSetup');
     await page.getByRole('radio', {name: '20 questions'}).click();
 
     for (const modeLabel of ['Name', 'Attributes']) {

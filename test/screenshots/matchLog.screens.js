@@ -1,14 +1,15 @@
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {createMatch} from '#test/support/factories.js';
 import {generateMatches} from '#test/support/matchFixtures.js';
-import {createMatchRecords, fillNewMatch, openMoreRoute, selectMatchDate} from '../browser/support/matchLogSteps.js';
+import {openFromMore} from '../browser/support/controls.js';
+import {createMatchRecords, fillNewMatch, selectMatchDate} from '../browser/support/matchLogSteps.js';
 import {expect, test} from './support/fixtures.js';
 
 const HERO_IDS = ['sylwen', 'ankhet', 'nefra', 'oswin', 'korvath'];
 
 async function openMyHeroStats(app, page, records) {
     await app.launch({records});
-    await openMoreRoute(page, 'MyHeroStats');
+    await openFromMore(page, 'MyHeroStats');
 }
 
 async function generateSampleMatches(app, matchCount, heroIds = HERO_IDS) {

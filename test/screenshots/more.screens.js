@@ -1,5 +1,5 @@
+import {openFromMore} from '../browser/support/controls.js';
 import {mockFeedBody, unpublishContent} from '../browser/support/heroDetail.js';
-import {openFromMore} from '../browser/support/newsSteps.js';
 import {expect, test} from './support/fixtures.js';
 
 function getTile(page, index) {

@@ -1,11 +1,12 @@
 import {createBackupText, createQuizScore} from '#test/support/backupFixtures.js';
 import {createMatches} from '#test/support/matchFixtures.js';
-import {createMatchRecords, importBackupText, openMoreRoute} from '../browser/support/matchLogSteps.js';
+import {openFromMore} from '../browser/support/controls.js';
+import {createMatchRecords, importBackupText} from '../browser/support/matchLogSteps.js';
 import {expect, test} from './support/fixtures.js';
 
 test('settings', async ({app, page, captureScreen}) => {
     await app.launch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
     await captureScreen('settings');
     await importBackupText(page, createBackupText({matches: createMatches([{}, {}]), quizScores: [createQuizScore()], starredHeroes: ['aldric']}));
     await expect(page.getByText('Backup imported')).toBeVisible();
@@ -20,7 +21,7 @@ test('settings', async ({app, page, captureScreen}) => {
 test('settings while downloading', async ({app, page, captureScreen}) => {
     await app.setFaultMode('delay');
     await app.launch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
     await page.getByTestId('download-everything-button').click();
     await page.getByTestId('clear-cache-button').scrollIntoViewIfNeeded();
     await captureScreen('settings-downloading');
@@ -29,7 +30,7 @@ test('settings while downloading', async ({app, page, captureScreen}) => {
 test('settings offline', async ({app, page, captureScreen}) => {
     await app.goOffline();
     await app.launch();
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
     await page.getByTestId('download-everything-button').click();
     await expect(page.getByTestId('toast')).toBeVisible();
     await captureScreen('settings-download-failed');
@@ -37,7 +38,7 @@ test('settings offline', async ({app, page, captureScreen}) => {
 
 test('settings with records that cannot be opened', async ({app, page, captureScreen}) => {
     await app.launch({records: {...createMatchRecords(null), draft: {schemaVersion: 999, value: {}}}});
-    await openMoreRoute(page, 'Settings');
+    await openFromMore(page, 'Settings');
     await expect(page.getByText('Needs attention')).toBeVisible();
     await captureScreen('settings-record-problems');
     await page.getByRole('button', {name: 'Delete match log'}).click();

@@ -56,6 +56,11 @@ export async function selectDropdownOption(dropdownLabel, optionLabel) {
     await pressByRole('radio', optionLabel);
 }
 
+export async function openFromMore(routeName) {
+    await pressByTestId('tab-more');
+    await pressByTestId(`more-${routeName}`);
+}
+
 export async function pullToRefresh(listTestId) {
     act(() => {
         screen.getByTestId(listTestId).props.refreshControl.props.onRefresh();

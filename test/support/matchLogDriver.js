@@ -1,7 +1,7 @@
 // The steps that tests of the match log, Settings and backups share.
 import {screen} from '@testing-library/react-native';
 import {matchLogRecord} from '#core/matches/matchLogRecord.js';
-import {dispatchEvent, enterText, launchApp, pressButton, pressByTestId} from './appDriver.js';
+import {dispatchEvent, enterText, launchApp, openFromMore, pressButton, pressByTestId} from './appDriver.js';
 import {dragElement} from './dragElement.js';
 import {createTestDevice} from './testDevice.js';
 
@@ -16,8 +16,7 @@ export async function createDeviceWithMatches(matches) {
 /** Launches the app on `device`, opens the route `routeName` from the More tab, and returns the device. */
 export async function launchAtRoute(routeName, device = createTestDevice()) {
     await launchApp(device);
-    await pressByTestId('tab-more');
-    await pressByTestId(`more-${routeName}`);
+    await openFromMore(routeName);
 
     return device;
 }

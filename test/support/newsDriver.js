@@ -1,17 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {FAN_ART_KEY, NEWS_KEY} from '#core/feed/feedKeys.js';
-import {advanceTime, dispatchEvent, launchApp, pressByTestId, setAppState} from './appDriver.js';
+import {advanceTime, dispatchEvent, launchApp, openFromMore, pressByTestId, setAppState} from './appDriver.js';
 import {createNewsPost} from './factories.js';
 import {createDeviceWithBodies} from './heroDetailDriver.js';
 
 const STALE_AGE_MS = 7 * 60 * 60 * 1000;
 const LIST_RENDER_DELAY_MS = 100;
-
-export async function openFromMore(routeName) {
-    await pressByTestId('tab-more');
-    await pressByTestId(`more-${routeName}`);
-}
 
 /** Launches the app on a feed with `posts`, opens News, and returns the device. */
 export async function launchNews(posts) {

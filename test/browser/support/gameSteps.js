@@ -1,12 +1,6 @@
 import {expect} from '@playwright/test';
 import {FEEDBACK_DURATIONS_MS, QUESTION_DURATION_MS} from '#core/quiz/quizRules.js';
 
-/** @param {'QuizSetup' | 'RandomTeam'} routeName */
-export async function openGame(page, routeName) {
-    await page.getByTestId('tab-more').click();
-    await page.getByTestId(`more-${routeName}`).click();
-}
-
 /** Stops `Date` and leaves timers running, so that a quiz moves on only through `app.advanceClock`, however slow the machine is. */
 export async function freezeClock(page) {
     await page.clock.setFixedTime(Date.now());

@@ -6,11 +6,6 @@ export function createMatchRecords(matches) {
     return {[matchLogRecord.key]: encodeRecord(matchLogRecord, matches)};
 }
 
-export async function openMoreRoute(page, routeName) {
-    await page.getByTestId('tab-more').click();
-    await page.getByTestId(`more-${routeName}`).click();
-}
-
 /** Opens Log Match from My Hero Stats and fills it in without saving. */
 export async function fillNewMatch(page, {heroId = 'aldric', kills = '5', deaths = '2', assists = '7'} = {}) {
     await page.getByTestId('add-match-button').click();

@@ -17,11 +17,6 @@ export async function openNewestPost(page, categoryName) {
     await expect(page.getByTestId('news-detail-content')).toBeVisible();
 }
 
-export async function openFromMore(page, routeName) {
-    await page.getByTestId('tab-more').click();
-    await page.getByTestId(`more-${routeName}`).click();
-}
-
 /** Expects `count` or more images in `locator`, all decoded, and no silhouette. */
 export async function expectDecodedImages(locator, count) {
     const images = locator.locator('img');

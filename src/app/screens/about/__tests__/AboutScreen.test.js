@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, pressButton} from '#test/support/appDriver.js';
-import {openFromMore} from '#test/support/newsDriver.js';
+import {launchApp, openFromMore, pressButton} from '#test/support/appDriver.js';
 import manifest from '../../../../../package.json';
 
 beforeEach(async () => {

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {FAN_ART_KEY} from '#core/feed/feedKeys.js';
-import {launchApp, pressAndroidBack, pressButton, pressByTestId, pullToRefresh, setOffline} from '#test/support/appDriver.js';
+import {launchApp, openFromMore, pressAndroidBack, pressButton, pressByTestId, pullToRefresh, setOffline} from '#test/support/appDriver.js';
 import {createFanArt} from '#test/support/factories.js';
-import {launchFanArt, openFromMore, publishBody, scrollPager} from '#test/support/newsDriver.js';
+import {launchFanArt, publishBody, scrollPager} from '#test/support/newsDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
 const PIECES = [

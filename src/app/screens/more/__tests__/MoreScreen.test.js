@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, pressAndroidBack, pressButton, pressByTestId, setOffline} from '#test/support/appDriver.js';
-import {openFromMore} from '#test/support/newsDriver.js';
+import {launchApp, openFromMore, pressAndroidBack, pressButton, pressByTestId, setOffline} from '#test/support/appDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
 test.each([
