@@ -2,8 +2,8 @@
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import {PROJECT_DIRECTORY} from './paths.js';
 
-const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
 const ANDROID_SOURCE_SET = 'android/app/src/main';
 const IOS_ASSET_CATALOG = 'ios/Lanecall/Images.xcassets';
 const ANDROID_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};

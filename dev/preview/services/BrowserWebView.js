@@ -5,7 +5,7 @@ import {buildFrameDocument} from './buildFrameDocument.js';
 const FRAME_STYLE = {border: 0, height: '100%', position: 'absolute', width: '100%'};
 
 /** A sandboxed iframe with the props of react-native-webview that the app uses. */
-export function BrowserWebView({source, javaScriptEnabled = true, onMessage, onShouldStartLoadWithRequest, onLoadEnd, style, testID}) {
+export function BrowserWebView({source, javaScriptEnabled = true, onMessage, onShouldStartLoadWithRequest, style, testID}) {
     const frameRef = useRef(null);
 
     const handleFrameMessage = useEffectEvent(({source: sender, data: message}) => {
@@ -33,9 +33,8 @@ export function BrowserWebView({source, javaScriptEnabled = true, onMessage, onS
                 ref={frameRef}
                 allow="autoplay *; fullscreen *"
                 data-testid={testID}
-                onLoad={() => onLoadEnd?.({nativeEvent: {url: source.baseUrl ?? 'about:blank'}})}
                 sandbox="allow-scripts"
-                srcDoc={buildFrameDocument({...source, javaScriptEnabled})}
+                srcDoc={buildFrameDocument({html: source.html, javaScriptEnabled})}
                 style={FRAME_STYLE}
                 title="Web view"
             />

@@ -16,8 +16,6 @@ const BRIDGE_SCRIPT = `<script>
 const NO_SCRIPT_POLICY = `<meta http-equiv="Content-Security-Policy" content="script-src 'none'">`;
 
 /** Returns `html` behind a prefix that the HTML parser merges into the page's own head. */
-export function buildFrameDocument({html, baseUrl, javaScriptEnabled}) {
-    const baseElement = baseUrl ? Object.assign(document.createElement('base'), {href: baseUrl}).outerHTML : '';
-
-    return `<!doctype html>${baseElement}${BRIDGE_SCRIPT}${javaScriptEnabled ? '' : NO_SCRIPT_POLICY}${html}`;
+export function buildFrameDocument({html, javaScriptEnabled}) {
+    return `<!doctype html>${BRIDGE_SCRIPT}${javaScriptEnabled ? '' : NO_SCRIPT_POLICY}${html}`;
 }

@@ -31,7 +31,7 @@ function formatList(phrases) {
     return phrases.length === 1 ? phrases[0] : `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
 }
 
-export function formatSectionLabels(sections) {
+function formatSectionLabels(sections) {
     return formatList(sections.map((section) => section.definition.label));
 }
 
