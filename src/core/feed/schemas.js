@@ -93,7 +93,7 @@ const newsPostSchema = v.object({
 
 const fanArtSchema = v.object({id: v.string(), imageUrl: imagePathSchema, artistHandle: v.string(), heroId: v.nullable(v.string()), addedAt: dateSchema});
 
-/** Checks the cells in a plain loop, which is about 25 times faster on Hermes than a schema per cell. */
+/** Checks the cells in a plain loop, which is much faster on Hermes than a schema per cell. */
 function isFixedPointRow(row, columnCount) {
     if (!Array.isArray(row) || row.length !== columnCount) {
         return false;
