@@ -7,7 +7,7 @@ import {formatRate} from '#core/format/numbers.js';
 const MIN_METER_FRACTION = 0.1;
 
 export function getRateColumnWidth(isCompact) {
-    return isCompact ? 44 : 52;
+    return isCompact ? 45 : 54;
 }
 
 /** One rate of a Meta row. With a `meterFraction`, a bar below it shows its position among the other heroes. */
