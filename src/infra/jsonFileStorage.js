@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import {createPrivateDirectory, listFiles} from './files/fileOperations.js';
 import {createGenerationFiles} from './files/generationFiles.js';
 import {parseGenerationPath} from './files/generationPaths.js';
+import {checksummedFormat, plainFormat} from './files/storageFile.js';
 import {memoizeUntilRejected} from './memoizeUntilRejected.js';
 
 /**
@@ -14,10 +15,12 @@ import {memoizeUntilRejected} from './memoizeUntilRejected.js';
  * @returns {import('#core/ports.js').Storage}
  */
 export function createJsonFileStorage({fileSystem, directory, copyCount}) {
+    // A checksum doubles the time of a read, and pays off only where a second copy can replace the damaged file.
+    const fileFormat = copyCount > 1 ? checksummedFormat : plainFormat;
     const entriesByKey = new Map();
 
     function addEntry(key, existingGenerations) {
-        const entry = {files: createGenerationFiles({fileSystem, directory, key, existingGenerations}), enqueue: pLimit(1)};
+        const entry = {files: createGenerationFiles({fileSystem, fileFormat, directory, key, existingGenerations}), enqueue: pLimit(1)};
 
         entriesByKey.set(key, entry);
 

@@ -1,5 +1,5 @@
 import {createFakeFileSystem} from '#test/fakes/fileSystem.js';
-import {encodeStorageFile} from '../files/storageFile.js';
+import {checksummedFormat} from '../files/storageFile.js';
 import {createJsonFileStorage} from '../jsonFileStorage.js';
 
 const DIRECTORY = '/storage';
@@ -77,8 +77,8 @@ describe.each(['ios', 'android'])('JSON file storage on %s', (platform) => {
 
     test('orders generations by number', async () => {
         await fileSystem.mkdir(DIRECTORY);
-        await fileSystem.writeFile('/storage/key.10.json', encodeStorageFile('new'), 'base64');
-        await fileSystem.writeFile('/storage/key.9.json', encodeStorageFile('old'), 'base64');
+        await fileSystem.writeFile('/storage/key.10.json', checksummedFormat.encodeFile('new'), 'base64');
+        await fileSystem.writeFile('/storage/key.9.json', checksummedFormat.encodeFile('old'), 'base64');
 
         expect(await storage.get('key')).toBe('new');
     });
@@ -103,7 +103,7 @@ describe.each(['ios', 'android'])('JSON file storage on %s', (platform) => {
     test('reports the bytes of all generations', async () => {
         await storage.set('key', 'value');
 
-        expect(await storage.getSize()).toBe(2 * atob(encodeStorageFile('value')).length);
+        expect(await storage.getSize()).toBe(2 * atob(checksummedFormat.encodeFile('value')).length);
     });
 
     test('excludes its files from device backups', async () => {

@@ -1,6 +1,5 @@
 import {createPrivateDirectory, deletePath, readBase64} from './fileOperations.js';
 import {formatGenerationPath} from './generationPaths.js';
-import {decodeStorageFile, encodeStorageFile} from './storageFile.js';
 
 const FIRST_GENERATION = 1;
 const RETAINED_GENERATION_COUNT = 2;
@@ -9,9 +8,14 @@ const RETAINED_GENERATION_COUNT = 2;
  * The files of one storage key. A write adds generations and never modifies a file, so process death cannot damage the previous value.
  * The caller runs one method at a time.
  *
- * @param {{fileSystem: import('./fileOperations.js').FileSystem, directory: string, key: string, existingGenerations: number[]}} options
+ * @param {object} options
+ * @param {import('./fileOperations.js').FileSystem} options.fileSystem
+ * @param {import('./storageFile.js').FileFormat} options.fileFormat
+ * @param {string} options.directory
+ * @param {string} options.key
+ * @param {number[]} options.existingGenerations
  */
-export function createGenerationFiles({fileSystem, directory, key, existingGenerations}) {
+export function createGenerationFiles({fileSystem, fileFormat, directory, key, existingGenerations}) {
     let generations = [...existingGenerations].sort((first, second) => first - second);
     let validGeneration = null;
 
@@ -48,7 +52,7 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
         validGeneration = null;
 
         for (const generation of [...generations].reverse()) {
-            const value = decodeStorageFile(await readBase64(fileSystem, getPath(generation)));
+            const value = fileFormat.decodeFile(await readBase64(fileSystem, getPath(generation)));
 
             if (value !== undefined) {
                 validGeneration = generation;
@@ -58,7 +62,7 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
         }
 
         if (generations.some((generation) => generation !== FIRST_GENERATION)) {
-            throw new Error(`No generation of storage key "${key}" matches its checksum`);
+            throw new Error(`No generation of storage key "${key}" is intact`);
         }
 
         // An invalid first generation with no successor is an interrupted first write: the key never had a value.
@@ -73,7 +77,7 @@ export function createGenerationFiles({fileSystem, directory, key, existingGener
             await readValue();
         }
 
-        const base64 = encodeStorageFile(value);
+        const base64 = fileFormat.encodeFile(value);
         const nextGeneration = generations.length === 0 ? FIRST_GENERATION : generations.at(-1) + 1;
         const newGenerations = Array.from({length: copyCount}, (_, copyIndex) => nextGeneration + copyIndex);
 

@@ -1,5 +1,10 @@
-// A storage file has two lines: a checksum, then the value as ASCII JSON. Both functions take or return the file in base64.
 import {encodeJson} from './encodeJson.js';
+
+/**
+ * @typedef {object} FileFormat Both functions take or return the file in base64.
+ * @property {(value: unknown) => string} encodeFile
+ * @property {(base64: string) => unknown} decodeFile Returns `undefined` for an invalid file.
+ */
 
 /** The checksum line has 9 bytes, which is 12 base64 characters without padding, so the encoded lines can be joined and split. */
 const ENCODED_CHECKSUM_LINE_LENGTH = 12;
@@ -19,16 +24,31 @@ function encodeChecksumLine(encodedJsonLine) {
     return btoa(`${unsignedChecksum.toString(16).padStart(8, '0')}\n`);
 }
 
-export function encodeStorageFile(value) {
-    const encodedJsonLine = encodeJson(value);
+/** @type {FileFormat} A checksum line, then the value as ASCII JSON. */
+export const checksummedFormat = {
+    encodeFile(value) {
+        const encodedJsonLine = encodeJson(value);
 
-    return encodeChecksumLine(encodedJsonLine) + encodedJsonLine;
-}
+        return encodeChecksumLine(encodedJsonLine) + encodedJsonLine;
+    },
+    decodeFile(base64) {
+        const encodedJsonLine = base64.slice(ENCODED_CHECKSUM_LINE_LENGTH);
+        const isIntact = encodedJsonLine !== '' && base64.startsWith(encodeChecksumLine(encodedJsonLine));
 
-/** Returns the value in the file, or `undefined` if the file is truncated or corrupt. */
-export function decodeStorageFile(base64) {
-    const encodedJsonLine = base64.slice(ENCODED_CHECKSUM_LINE_LENGTH);
-    const isIntact = encodedJsonLine !== '' && base64.startsWith(encodeChecksumLine(encodedJsonLine));
+        return isIntact ? JSON.parse(atob(encodedJsonLine)) : undefined;
+    },
+};
 
-    return isIntact ? JSON.parse(atob(encodedJsonLine)) : undefined;
-}
+/** @type {FileFormat} One line of ASCII JSON. A file without its line end is truncated. */
+export const plainFormat = {
+    encodeFile: encodeJson,
+    decodeFile(base64) {
+        const text = atob(base64);
+
+        try {
+            return text.endsWith('\n') ? JSON.parse(text) : undefined;
+        } catch {
+            return undefined;
+        }
+    },
+};
