@@ -12,6 +12,7 @@ import {memoizeUntilRejected} from './memoizeUntilRejected.js';
  * @param {import('./files/fileOperations.js').FileSystem} options.fileSystem
  * @param {string} options.directory
  * @param {1 | 2} options.copyCount Generations that each `set` writes. With 2, one corrupt file loses nothing.
+ * It selects the file format, so it is fixed for a directory.
  * @returns {import('#core/ports.js').Storage}
  */
 export function createJsonFileStorage({fileSystem, directory, copyCount}) {
