@@ -5,5 +5,5 @@ import {useTheme} from '#app/theme/ThemeProvider.js';
 export function SkeletonBlock({width, height, radius = RADIUS.badge}) {
     const {colors} = useTheme();
 
-    return <View style={{backgroundColor: colors.surfaceRaised, borderRadius: radius, height, width}} />;
+    return <View style={{backgroundColor: colors.border, borderRadius: radius, height, width}} />;
 }

@@ -39,7 +39,7 @@ export const MetaRow = memo(function MetaRow({row, position, sortKey, scaleRate,
             )}
             <HeroPortrait hero={hero} size={isCompact ? COMPACT_ROW_PORTRAIT_SIZE : ROW_PORTRAIT_SIZE} />
             <View style={styles.identity}>
-                <Text style={styles.name} variant={isCompact ? 'detailEmphasis' : 'emphasis'}>
+                <Text style={tier ? styles.name : styles.nameWithoutTier} variant={isCompact ? 'detailEmphasis' : 'emphasis'}>
                     {hero.name}
                 </Text>
                 {tier && <TierBadge tier={tier} />}
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     position: {width: 24},
     identity: {alignItems: 'center', columnGap: SPACING.xs, flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: SPACING.sm},
     name: {flexShrink: 1},
+    nameWithoutTier: {width: '100%'},
     // The basis is too wide to fit after the name, but fits after a tier badge that a long name has wrapped.
     detailLine: {alignItems: 'center', columnGap: SPACING.xs, flexBasis: '75%', flexDirection: 'row', flexGrow: 1, flexWrap: 'wrap'},
     tag: {paddingHorizontal: SPACING.xs, paddingVertical: 0},

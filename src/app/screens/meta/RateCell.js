@@ -17,7 +17,9 @@ export function RateCell({rate, color, meterFraction, isCompact}) {
             <Text color={color} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
                 {formatRate(rate)}
             </Text>
-            {meterFraction !== null && <Meter color={color} fraction={Math.max(meterFraction, MIN_METER_FRACTION)} style={styles.meter} />}
+            {meterFraction !== null && (
+                <Meter color={color} fraction={Math.max(meterFraction, MIN_METER_FRACTION)} style={[styles.meter, isCompact && styles.compactMeter]} />
+            )}
         </View>
     );
 }
@@ -25,4 +27,5 @@ export function RateCell({rate, color, meterFraction, isCompact}) {
 const styles = StyleSheet.create({
     cell: {alignItems: 'flex-end'},
     meter: {marginBottom: -4, width: 42},
+    compactMeter: {width: 34},
 });
