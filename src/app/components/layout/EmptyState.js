@@ -9,20 +9,21 @@ import {Text} from '../Text.js';
 /** Fills the free space with an icon, a title, a sentence and, with `actionLabel`, a button. */
 export function EmptyState({icon, title, message, actionLabel, onAction, isActionBusy, testID}) {
     const {colors} = useTheme();
-    const circleSize = useIsShortWindow() ? 64 : 104;
+    const isShortWindow = useIsShortWindow();
+    const circleSize = isShortWindow ? 56 : 104;
 
     return (
         <View style={styles.container} testID={testID}>
             <View style={[styles.circle, {backgroundColor: colors.surface, borderColor: colors.border, height: circleSize, width: circleSize}]}>
                 <Icon color="accent" icon={icon} size={Math.round(circleSize * 0.44)} />
             </View>
-            <Text role="heading" style={styles.text} variant="headline">
+            <Text role="heading" style={styles.text} variant={isShortWindow ? 'title' : 'headline'}>
                 {title}
             </Text>
-            <Text color="textSecondary" style={styles.text}>
+            <Text color="textSecondary" style={styles.text} variant={isShortWindow ? 'detail' : 'body'}>
                 {message}
             </Text>
-            {actionLabel ? <Button isBusy={isActionBusy} label={actionLabel} onPress={() => onAction()} style={styles.action} /> : null}
+            {actionLabel ? <Button isBusy={isActionBusy} isCompact={isShortWindow} label={actionLabel} onPress={() => onAction()} style={[styles.action, isShortWindow && styles.shortAction]} /> : null}
         </View>
     );
 }
@@ -32,4 +33,5 @@ const styles = StyleSheet.create({
     circle: {alignItems: 'center', borderRadius: RADIUS.full, borderWidth: 1, justifyContent: 'center', marginBottom: SPACING.sm},
     text: {maxWidth: 330, textAlign: 'center'},
     action: {marginTop: SPACING.md, minWidth: 160},
+    shortAction: {marginTop: 0},
 });
