@@ -23,7 +23,15 @@ export function EmptyState({icon, title, message, actionLabel, onAction, isActio
             <Text color="textSecondary" style={styles.text} variant={isShortWindow ? 'detail' : 'body'}>
                 {message}
             </Text>
-            {actionLabel ? <Button isBusy={isActionBusy} isCompact={isShortWindow} label={actionLabel} onPress={() => onAction()} style={[styles.action, isShortWindow && styles.shortAction]} /> : null}
+            {actionLabel ? (
+                <Button
+                    isBusy={isActionBusy}
+                    isCompact={isShortWindow}
+                    label={actionLabel}
+                    onPress={() => onAction()}
+                    style={[styles.action, isShortWindow && styles.shortAction]}
+                />
+            ) : null}
         </View>
     );
 }
