@@ -7,11 +7,11 @@ import {StyleSheet, Text, View} from 'react-native';
  *
  * @param {object} resultSource
  * @param {() => 'load' | 'fail'} resultSource.getResult
- * @param {(listener: () => void) => () => void} resultSource.subscribe Reports each change of the result. Returns the unsubscribe function.
+ * @param {(listener: () => void) => () => void} resultSource.subscribeToChanges Reports each change of the result. Returns the unsubscribe function.
  */
-export function createFakeAdBanner({getResult, subscribe}) {
+export function createFakeAdBanner({getResult, subscribeToChanges}) {
     return function FakeAdBanner({onLoad, onError}) {
-        const isLoaded = useSyncExternalStore(subscribe, getResult) === 'load';
+        const isLoaded = useSyncExternalStore(subscribeToChanges, getResult) === 'load';
         const reportResult = useEffectEvent(() => (isLoaded ? onLoad() : onError()));
 
         useEffect(() => {

@@ -25,13 +25,13 @@ function addAdResultMenuItem() {
         listeners.forEach((listener) => listener());
     });
 
-    function subscribe(listener) {
+    function subscribeToChanges(listener) {
         listeners.add(listener);
 
         return () => listeners.delete(listener);
     }
 
-    return {getResult: () => result, subscribe};
+    return {getResult: () => result, subscribeToChanges};
 }
 
 const services = createDeviceServices({feedUrl: getFeedUrl(), AdBanner: createFakeAdBanner(addAdResultMenuItem())});

@@ -23,9 +23,9 @@
  * @typedef {object} MediaCache
  * @property {() => Promise<void>} loadIndex Called once at launch, before any other method. Never rejects.
  * @property {(path: string) => string | null} getLocalUri
- * @property {(path: string) => Promise<boolean>} download Resolves with whether the image is cached afterwards. Never rejects.
+ * @property {(path: string) => Promise<boolean>} downloadImage Resolves with whether the image is cached afterwards. Never rejects.
  * @property {(path: string) => Promise<string | null>} readDataUrl Resolves with `null` when the image is not cached. Never rejects.
- * @property {(referencedPaths: string[]) => Promise<void>} prune Deletes every other image, so an empty list clears the cache.
+ * @property {(referencedPaths: string[]) => Promise<void>} pruneImages Deletes every other image, so an empty list clears the cache.
  * @property {() => Promise<number>} getSize Bytes on disk.
  */
 
@@ -33,7 +33,7 @@
  * @typedef {{isOffline: boolean, isMetered: boolean}} ConnectionState
  *
  * @typedef {object} Connectivity
- * @property {(listener: (state: ConnectionState) => void) => () => void} subscribe Reports the current state, then each change. Returns the unsubscribe function.
+ * @property {(listener: (state: ConnectionState) => void) => () => void} subscribeToChanges Reports the current state, then each change. Returns the unsubscribe function.
  */
 
 /**

@@ -15,7 +15,7 @@ export function createConnectivity({netInfo}) {
     // By default NetInfo polls a third-party host to test reachability.
     netInfo.configure({reachabilityShouldRun: () => false});
 
-    function subscribe(listener) {
+    function subscribeToChanges(listener) {
         let previousState = null;
         let isSubscribed = true;
 
@@ -35,5 +35,5 @@ export function createConnectivity({netInfo}) {
         };
     }
 
-    return {subscribe};
+    return {subscribeToChanges};
 }

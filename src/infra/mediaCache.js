@@ -18,7 +18,7 @@ const DEFAULT_MAX_BYTES = 300 * 1024 * 1024;
  * @param {string} options.directory
  * @param {(path: string) => string} options.resolveUrl
  * @param {import('#core/ports.js').Clock} options.clock
- * @param {number} [options.maxBytes] At this total no download starts until `prune` frees space. Eviction would make every prefetch download again.
+ * @param {number} [options.maxBytes] At this total no download starts until `pruneImages` frees space. Eviction would make every prefetch download again.
  * @returns {import('#core/ports.js').MediaCache}
  */
 export function createMediaCache({fileSystem, directory, resolveUrl, clock, maxBytes = DEFAULT_MAX_BYTES}) {
@@ -79,7 +79,7 @@ export function createMediaCache({fileSystem, directory, resolveUrl, clock, maxB
         return failureTimesByPath.has(path) && Math.abs(clock.getTime() - failureTimesByPath.get(path)) < RETRY_DELAY_MS;
     }
 
-    async function download(path) {
+    async function downloadImage(path) {
         if (sizesByPath.has(path)) {
             return true;
         }
@@ -114,7 +114,7 @@ export function createMediaCache({fileSystem, directory, resolveUrl, clock, maxB
         return deletePath(fileSystem, getFilePath(path));
     }
 
-    async function prune(referencedPaths) {
+    async function pruneImages(referencedPaths) {
         const retainedPaths = new Set(referencedPaths);
 
         await Promise.all([...sizesByPath.keys()].filter((path) => !retainedPaths.has(path)).map(deleteImage));
@@ -124,9 +124,9 @@ export function createMediaCache({fileSystem, directory, resolveUrl, clock, maxB
         // Without an index, images load from the feed; the next download reads the directory again.
         loadIndex: () => readIndex().catch(() => {}),
         getLocalUri: (path) => (sizesByPath.has(path) ? formatFileUri(getFilePath(path)) : null),
-        download,
+        downloadImage,
         readDataUrl,
-        prune,
+        pruneImages,
         getSize: async () => totalSize,
     };
 }

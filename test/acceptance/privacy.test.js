@@ -70,7 +70,7 @@ describe.each([
 
     beforeEach(async () => {
         device = await createDeviceWithMatches([createMatch()]);
-        jest.spyOn(device.services.mediaCache, 'download');
+        jest.spyOn(device.services.mediaCache, 'downloadImage');
 
         for (const name of NETWORK_GLOBALS) {
             globalThis[name] = jest.fn();
@@ -93,7 +93,7 @@ describe.each([
     });
 
     test('each image comes from the feed, by its content hash alone', () => {
-        const downloadedPaths = device.services.mediaCache.download.mock.calls.flat();
+        const downloadedPaths = device.services.mediaCache.downloadImage.mock.calls.flat();
         const shownPaths = screen.UNSAFE_queryAllByType(Image).map(({props}) => props.source.uri.replace(FAKE_FEED_URL, '').replace('file://', ''));
 
         expect(downloadedPaths).not.toHaveLength(0);

@@ -4,7 +4,7 @@ export function createFakeConnectivity() {
     let state = {isOffline: false, isMetered: false};
 
     return {
-        subscribe(listener) {
+        subscribeToChanges(listener) {
             listeners.add(listener);
             listener(state);
 

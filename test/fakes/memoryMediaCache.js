@@ -12,7 +12,7 @@ export function createMemoryMediaCache(feedServer) {
         cachedPaths,
         loadIndex: async () => {},
         getLocalUri: (path) => (cachedPaths.has(path) ? `file://${path}` : null),
-        async download(path) {
+        async downloadImage(path) {
             if (feedServer.faultMode === 'none') {
                 cachedPaths.add(path);
             }
@@ -20,7 +20,7 @@ export function createMemoryMediaCache(feedServer) {
             return cachedPaths.has(path);
         },
         readDataUrl: async (path) => (cachedPaths.has(path) ? `data:image/jpeg;base64,${btoa(path)}` : null),
-        async prune(referencedPaths) {
+        async pruneImages(referencedPaths) {
             [...cachedPaths].filter((path) => !referencedPaths.includes(path)).forEach((path) => cachedPaths.delete(path));
         },
         getSize: async () => cachedPaths.size * IMAGE_BYTE_COUNT,

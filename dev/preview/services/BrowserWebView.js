@@ -21,10 +21,10 @@ export function BrowserWebView({source, javaScriptEnabled = true, onMessage, onS
     });
 
     useLayoutEffect(() => {
-        const listener = (event) => handleFrameMessage(event);
-        window.addEventListener('message', listener);
+        const forwardMessage = (event) => handleFrameMessage(event);
+        window.addEventListener('message', forwardMessage);
 
-        return () => window.removeEventListener('message', listener);
+        return () => window.removeEventListener('message', forwardMessage);
     }, []);
 
     return (

@@ -8,7 +8,7 @@ function isOffline() {
 
 /** @type {import('#core/ports.js').Connectivity} */
 export const browserConnectivity = {
-    subscribe(listener) {
+    subscribeToChanges(listener) {
         let wasOffline = null;
 
         function reportChange() {

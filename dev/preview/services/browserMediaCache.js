@@ -50,7 +50,7 @@ export function createBrowserMediaCache({store, resolveUrl}) {
 
         getLocalUri: (path) => imageByPath.get(path)?.uri ?? null,
 
-        async download(path) {
+        async downloadImage(path) {
             if (imageByPath.has(path)) {
                 return true;
             }
@@ -68,7 +68,7 @@ export function createBrowserMediaCache({store, resolveUrl}) {
 
         readDataUrl: async (path) => (imageByPath.has(path) ? convertToDataUrl(imageByPath.get(path).blob) : null),
 
-        async prune(referencedPaths) {
+        async pruneImages(referencedPaths) {
             const referencedPathSet = new Set(referencedPaths);
             const unreferencedPaths = [...imageByPath.keys()].filter((path) => !referencedPathSet.has(path));
 

@@ -29,6 +29,6 @@ export function createPreviewServices({feedUrl}) {
         idGenerator: browserIdGenerator,
         WebView: BrowserWebView,
         DatePicker: BrowserDatePicker,
-        AdBanner: createFakeAdBanner({getResult: () => getSettings().adResult, subscribe: subscribeToSettings}),
+        AdBanner: createFakeAdBanner({getResult: () => getSettings().adResult, subscribeToChanges: subscribeToSettings}),
     };
 }

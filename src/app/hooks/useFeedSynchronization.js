@@ -20,7 +20,7 @@ export function useFeedSynchronization() {
     const fetchTime = useSelector(selectLatestStaticFetchTime);
     const completedPrefetchRef = useRef(null);
 
-    useEffect(() => connectivity.subscribe((connection) => dispatch(setConnection(connection))), [connectivity, dispatch]);
+    useEffect(() => connectivity.subscribeToChanges((connection) => dispatch(setConnection(connection))), [connectivity, dispatch]);
 
     // `isOffline` can be wrong, so it triggers requests but never prevents them. `isMetered` changes between Wi-Fi and mobile data.
     useEffect(() => {

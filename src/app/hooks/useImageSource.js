@@ -39,7 +39,7 @@ export function useImageSource(path) {
 
     useEffect(() => {
         if (source !== null && mediaCache.getLocalUri(path) === null) {
-            mediaCache.download(path);
+            mediaCache.downloadImage(path);
         }
     }, [mediaCache, path, source]);
 

@@ -22,7 +22,7 @@ beforeEach(() => {
         },
     };
     states = [];
-    unsubscribe = createConnectivity({netInfo}).subscribe((state) => states.push(state));
+    unsubscribe = createConnectivity({netInfo}).subscribeToChanges((state) => states.push(state));
 });
 
 test('disables the reachability requests', () => {

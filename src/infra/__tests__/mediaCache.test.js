@@ -29,7 +29,7 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
     }
 
     async function downloadUntilTimeout(path) {
-        const result = cache.download(path);
+        const result = cache.downloadImage(path);
 
         await jest.advanceTimersByTimeAsync(DOWNLOAD_TIMEOUT_MS);
 
@@ -44,20 +44,20 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
     });
 
     test('downloads an image from the feed', async () => {
-        expect(await cache.download(PORTRAIT_PATH)).toBe(true);
+        expect(await cache.downloadImage(PORTRAIT_PATH)).toBe(true);
         expect(listCalls('downloadFile')).toMatchObject([{path: `https://feed.example${PORTRAIT_PATH}`}]);
     });
 
     test('returns an encoded file URI for a cached image after a relaunch', async () => {
-        await cache.download(PORTRAIT_PATH);
+        await cache.downloadImage(PORTRAIT_PATH);
         await launchCache();
 
         expect([PORTRAIT_PATH, ICON_PATH].map(cache.getLocalUri)).toEqual(['file:///App%20Data/media/aaaaaaaaaaaaaaaa.jpg', null]);
     });
 
     test('makes one request for concurrent and later callers', async () => {
-        await Promise.all([cache.download(PORTRAIT_PATH), cache.download(PORTRAIT_PATH)]);
-        await cache.download(PORTRAIT_PATH);
+        await Promise.all([cache.downloadImage(PORTRAIT_PATH), cache.downloadImage(PORTRAIT_PATH)]);
+        await cache.downloadImage(PORTRAIT_PATH);
 
         expect(listCalls('downloadFile')).toHaveLength(1);
     });
@@ -65,14 +65,14 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
     test('runs four downloads at a time', async () => {
         setDownloadOutcome({fault: 'stalled'});
 
-        [...'012345'].forEach((digit) => cache.download(`/media/${digit.repeat(16)}.jpg`));
+        [...'012345'].forEach((digit) => cache.downloadImage(`/media/${digit.repeat(16)}.jpg`));
         await jest.advanceTimersByTimeAsync(0);
 
         expect(listCalls('downloadFile')).toHaveLength(4);
     });
 
     test.each(['/media/../records/matches.1.json', `https://other.example${PORTRAIT_PATH}`, null])('makes no request for the path %j', async (path) => {
-        expect(await cache.download(path)).toBe(false);
+        expect(await cache.downloadImage(path)).toBe(false);
         expect(listCalls('downloadFile')).toEqual([]);
     });
 
@@ -97,7 +97,7 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
     test('leaves no file when the disk is full', async () => {
         fileSystem.setDiskFull(true);
 
-        expect(await cache.download(PORTRAIT_PATH)).toBe(false);
+        expect(await cache.downloadImage(PORTRAIT_PATH)).toBe(false);
         expect(fileSystem.listFilePaths()).toEqual([]);
     });
 
@@ -107,7 +107,7 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
         await launchCache();
         fileSystem.setDiskFull(false);
 
-        expect(await cache.download(PORTRAIT_PATH)).toBe(true);
+        expect(await cache.downloadImage(PORTRAIT_PATH)).toBe(true);
     });
 
     test.each([
@@ -116,16 +116,16 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
     ])('a second call %i ms after a failure brings the request count to %i', async (delay, expectedRequestCount) => {
         setDownloadOutcome({statusCode: 404});
 
-        await cache.download(PORTRAIT_PATH);
+        await cache.downloadImage(PORTRAIT_PATH);
         await jest.advanceTimersByTimeAsync(delay);
-        await cache.download(PORTRAIT_PATH);
+        await cache.downloadImage(PORTRAIT_PATH);
 
         expect(listCalls('downloadFile')).toHaveLength(expectedRequestCount);
     });
 
     test('deletes the temporary file of a process that died', async () => {
         fileSystem.killProcessAfter(1);
-        await cache.download(PORTRAIT_PATH);
+        await cache.downloadImage(PORTRAIT_PATH);
         fileSystem.restartProcess();
         expect(fileSystem.listFilePaths()).toHaveLength(1);
 
@@ -135,23 +135,23 @@ describe.each(['ios', 'android'])('media cache on %s', (platform) => {
     });
 
     test('downloads nothing at maxBytes until prune frees space', async () => {
-        await cache.download(PORTRAIT_PATH);
+        await cache.downloadImage(PORTRAIT_PATH);
         await launchCache({maxBytes: IMAGE_CONTENT.length});
 
-        expect(await cache.download(ICON_PATH)).toBe(false);
-        await cache.prune([]);
-        expect(await cache.download(ICON_PATH)).toBe(true);
+        expect(await cache.downloadImage(ICON_PATH)).toBe(false);
+        await cache.pruneImages([]);
+        expect(await cache.downloadImage(ICON_PATH)).toBe(true);
     });
 
     describe('with two cached images', () => {
-        beforeEach(() => Promise.all([PORTRAIT_PATH, ICON_PATH].map(cache.download)));
+        beforeEach(() => Promise.all([PORTRAIT_PATH, ICON_PATH].map(cache.downloadImage)));
 
         test('reports their total size', async () => {
             expect(await cache.getSize()).toBe(2 * IMAGE_CONTENT.length);
         });
 
         test('prunes the unreferenced one', async () => {
-            await cache.prune([ICON_PATH]);
+            await cache.pruneImages([ICON_PATH]);
 
             expect(cache.getLocalUri(PORTRAIT_PATH)).toBeNull();
             expect(fileSystem.listFilePaths()).toEqual([`/App Data${ICON_PATH}`]);

@@ -38,31 +38,31 @@ const ELEMENT_EVENTS = [
     {
         weight: 8,
         isTarget: (node) => node.type === 'TextInput',
-        createAction: (node, choose) => createEventAction(node, 'onChangeText', choose(ARBITRARY_TEXTS)),
+        createAction: (node, chooseItem) => createEventAction(node, 'onChangeText', chooseItem(ARBITRARY_TEXTS)),
     },
-    {weight: 15, isTarget: isCountInput, createAction: (node, choose) => createEventAction(node, 'onChangeText', choose(COUNT_TEXTS))},
+    {weight: 15, isTarget: isCountInput, createAction: (node, chooseItem) => createEventAction(node, 'onChangeText', chooseItem(COUNT_TEXTS))},
     {
         weight: 400,
         isTarget: (node) => isCountInput(node) && node.props.value === '',
-        createAction: (node, choose) => createEventAction(node, 'onChangeText', choose(COUNT_TEXTS)),
+        createAction: (node, chooseItem) => createEventAction(node, 'onChangeText', chooseItem(COUNT_TEXTS)),
     },
     {
         weight: 60,
         isTarget: hasTestId(/^date-picker$/),
-        createAction: (node, choose) => createEventAction(node, 'onSelect', choose([getCalendarDate(Date.now()), ...CALENDAR_DATES])),
+        createAction: (node, chooseItem) => createEventAction(node, 'onSelect', chooseItem([getCalendarDate(Date.now()), ...CALENDAR_DATES])),
     },
     {weight: 10, isTarget: hasTestId(/^date-picker$/), createAction: (node) => createEventAction(node, 'onDismiss')},
     {
         weight: 100,
         isTarget: hasTestId(/^web-view$/),
-        createAction(node, choose) {
-            const [handlerName, nativeEvent] = choose(WEB_VIEW_EVENTS.filter(([name]) => node.props[name]));
+        createAction(node, chooseItem) {
+            const [handlerName, nativeEvent] = chooseItem(WEB_VIEW_EVENTS.filter(([name]) => node.props[name]));
 
             return createEventAction(node, handlerName, {nativeEvent});
         },
     },
     {weight: 2, isTarget: (node) => node.type === 'Image' && node.props.onError, createAction: (node) => createEventAction(node, 'onError', {nativeEvent: {}})},
-    {weight: 2, isTarget: hasTestId(/^fake-ad$/), createAction: (node, choose) => createEventAction(node, choose(['onLoad', 'onError']))},
+    {weight: 2, isTarget: hasTestId(/^fake-ad$/), createAction: (node, chooseItem) => createEventAction(node, chooseItem(['onLoad', 'onError']))},
     {
         weight: 8,
         isTarget: (node) => node.type === 'RefreshControl' && !node.props.refreshing,
@@ -76,8 +76,8 @@ const ELEMENT_EVENTS = [
     {
         weight: 20,
         isTarget: (node) => node.props.pagingEnabled,
-        createAction({props}, choose) {
-            const pageIndex = choose([...props.data.keys()]);
+        createAction({props}, chooseItem) {
+            const pageIndex = chooseItem([...props.data.keys()]);
 
             return {description: `scroll to page ${pageIndex}`, run: () => scrollPager(props.testID, pageIndex)};
         },
@@ -86,11 +86,11 @@ const ELEMENT_EVENTS = [
 ];
 
 export function listElementActions({reachableNodes}, {randomSource}) {
-    const choose = (elements) => sampleItem(elements, randomSource);
+    const chooseItem = (elements) => sampleItem(elements, randomSource);
 
     return ELEMENT_EVENTS.flatMap(({weight, isTarget, createAction}) => {
         const targets = reachableNodes.filter(isTarget);
 
-        return targets.length === 0 ? [] : [{weight, ...createAction(choose(targets), choose)}];
+        return targets.length === 0 ? [] : [{weight, ...createAction(chooseItem(targets), chooseItem)}];
     });
 }

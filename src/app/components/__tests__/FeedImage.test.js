@@ -38,7 +38,7 @@ describe('an uncached image that fails offline', () => {
     beforeEach(async () => {
         device = await launchApp();
         await setOffline(device, true);
-        await device.services.mediaCache.prune([]);
+        await device.services.mediaCache.pruneImages([]);
         await pressByTestId('tab-heroes');
         await dispatchEvent(getPortrait(), 'error');
     });

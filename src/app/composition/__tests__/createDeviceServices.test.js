@@ -36,7 +36,7 @@ test('writes one copy of a cache entry to a separate directory', async () => {
 test('downloads images from feedUrl', async () => {
     fileSystem.setDownloadHandler((url) => ({content: `image at ${url}`}));
 
-    await services.mediaCache.download(IMAGE_PATH);
+    await services.mediaCache.downloadImage(IMAGE_PATH);
 
     expect(await fileSystem.readFile(DATA_DIRECTORY + IMAGE_PATH)).toBe(`image at https://feed.example${IMAGE_PATH}`);
 });

@@ -17,7 +17,7 @@ export function useArticleImages(html) {
             const dataUrl = await mediaCache.readDataUrl(path);
 
             if (dataUrl === null) {
-                mediaCache.download(path);
+                mediaCache.downloadImage(path);
             }
 
             return [path, dataUrl];

@@ -91,7 +91,7 @@ export function clearCache() {
         const storageKeys = await cacheStorage.listKeys();
 
         try {
-            await Promise.all([mediaCache.prune([]), ...storageKeys.map((storageKey) => cacheStorage.remove(storageKey))]);
+            await Promise.all([mediaCache.pruneImages([]), ...storageKeys.map((storageKey) => cacheStorage.remove(storageKey))]);
         } finally {
             dispatch(resetEntries());
             dispatch(revalidateFeeds());

@@ -59,7 +59,7 @@ function runPrefetch({includesEverything, onProgress}) {
         const allPaths = [...rosterPaths, ...listEditorialImagePaths({posts: bodies[NEWS_KEY], guides: bodies[GUIDES_KEY], fanArt: bodies[FAN_ART_KEY]})];
 
         if (areStaticKeysCurrent) {
-            await mediaCache.prune(allPaths);
+            await mediaCache.pruneImages(allPaths);
         }
 
         await dispatch(loadRecord(draftRecord));
@@ -76,7 +76,7 @@ function runPrefetch({includesEverything, onProgress}) {
 
         const [areVariantsCurrent, areImagesCached] = await Promise.all([
             downloadAll(pendingKeys, async (feedKey) => (await dispatch(loadFeed(feedKey))).isCurrent, reportSuccess),
-            downloadAll(pendingPaths, (path) => mediaCache.download(path), reportSuccess),
+            downloadAll(pendingPaths, (path) => mediaCache.downloadImage(path), reportSuccess),
         ]);
 
         return areStaticKeysCurrent && areVariantsCurrent && areImagesCached;

@@ -15,7 +15,7 @@ export function startQuiz(pool, length) {
         const questions = createQuestions(pool, length, randomSource);
 
         dispatch(startRound({mode: pool.mode, questions}));
-        listPortraitPaths(questions).forEach((path) => mediaCache.download(path));
+        listPortraitPaths(questions).forEach((path) => mediaCache.downloadImage(path));
     };
 }
 

@@ -64,7 +64,7 @@ test('a post without an image has the artwork of its category', async () => {
 test('a broken image becomes a silhouette', async () => {
     const device = await launchNews([createNewsPost({imageUrls: [createImagePath(500)]})]);
 
-    await device.services.mediaCache.prune([]);
+    await device.services.mediaCache.pruneImages([]);
     await dispatchEvent(screen.getByTestId('post-cover'), 'error');
 
     expect(screen.getByTestId('image-placeholder')).toBeOnTheScreen();

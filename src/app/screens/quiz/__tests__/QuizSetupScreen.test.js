@@ -42,7 +42,7 @@ test('selects the first supported mode in place of an unsupported one', async ()
 test('disables Portrait mode offline while no portraits are cached', async () => {
     const device = await launchAtRoute('QuizSetup');
 
-    await device.services.mediaCache.prune([]);
+    await device.services.mediaCache.pruneImages([]);
     await setOffline(device, true);
 
     expect(screen.getByRole('radio', {name: 'Portrait', disabled: true})).toHaveTextContent(/Connect to download the portraits/);

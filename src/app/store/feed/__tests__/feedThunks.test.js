@@ -159,7 +159,7 @@ describe('clearCache', () => {
 
     test('stores the resources in use again after a partial failure', async () => {
         await store.dispatch(loadFeed(FEED_KEY));
-        jest.spyOn(services.mediaCache, 'prune').mockRejectedValue(new Error('Permission denied'));
+        jest.spyOn(services.mediaCache, 'pruneImages').mockRejectedValue(new Error('Permission denied'));
 
         await expect(store.dispatch(clearCache())).rejects.toThrow('Permission denied');
         await jest.runAllTimersAsync();
