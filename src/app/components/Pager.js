@@ -15,6 +15,11 @@ export function Pager({items, index, pageWidth, renderPage, onChangeIndex, ...li
     }, [index, pageWidth]);
 
     function trackVisibleIndex({nativeEvent}) {
+        // An event that arrives after another screen has covered the list has no width, and its offset is 0 on every page.
+        if (nativeEvent.layoutMeasurement.width === 0) {
+            return;
+        }
+
         const visibleIndex = Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / pageWidth), 0), items.length - 1);
 
         if (visibleIndex !== visibleIndexRef.current) {
