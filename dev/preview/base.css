@@ -52,9 +52,17 @@ textarea:focus {
     outline: none;
 }
 
-/* A phone detaches the views of an inactive tab. Without these rules, the browser restyles and paints them at each tab switch. */
+/*
+ * A phone keeps the layout of a screen that is not in front, and does not draw it. In a browser, React Navigation paints every
+ * inactive tab and discards the layout of a covered screen.
+ */
 [data-testid$='-screen'] {
+    contain: strict;
     pointer-events: auto;
+}
+
+[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
 }
 
 [aria-hidden='true'] [data-testid$='-screen'] {

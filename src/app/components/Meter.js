@@ -4,11 +4,11 @@ import {useTheme} from '#app/theme/ThemeProvider.js';
 
 /** A horizontal bar that is filled to `fraction`, from the left or, with `isReversed`, from the right. */
 export function Meter({fraction, color = 'accent', isReversed = false, style, ...viewProps}) {
-    const {colors} = useTheme();
+    const {fillStyles} = useTheme();
 
     return (
-        <View style={[styles.track, isReversed && styles.reversed, {backgroundColor: colors.border}, style]} {...viewProps}>
-            <View style={[styles.fill, {backgroundColor: colors[color], width: `${fraction * 100}%`}]} />
+        <View style={[styles.track, isReversed && styles.reversed, fillStyles.border, style]} {...viewProps}>
+            <View style={[styles.fill, fillStyles[color], {width: `${fraction * 100}%`}]} />
         </View>
     );
 }

@@ -5,12 +5,12 @@ import {MAX_FONT_SCALE, MAX_PARAGRAPH_FONT_SCALE, TEXT_STYLES} from '#app/theme/
 
 /** `variant` names a style in TEXT_STYLES and `color` names a palette colour. */
 export const Text = memo(function Text({variant = 'body', color = 'textPrimary', style, ...textProps}) {
-    const {colors} = useTheme();
+    const {textStyles} = useTheme();
 
     return (
         <NativeText
             maxFontSizeMultiplier={variant === 'paragraph' ? MAX_PARAGRAPH_FONT_SCALE : MAX_FONT_SCALE}
-            style={[TEXT_STYLES[variant], {color: colors[color]}, style]}
+            style={[TEXT_STYLES[variant], textStyles[color], style]}
             {...textProps}
         />
     );

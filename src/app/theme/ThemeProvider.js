@@ -1,10 +1,11 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo, Appearance, StatusBar, useColorScheme} from 'react-native';
 import {PALETTES} from './colors.js';
+import {COLOR_STYLES} from './colorStyles.js';
 
 const ThemeContext = createContext(null);
 
-/** @returns {{scheme: 'dark' | 'light', colors: typeof PALETTES.dark, isMotionReduced: boolean}} */
+/** @returns {{scheme: 'dark' | 'light', colors: typeof PALETTES.dark, textStyles: object, fillStyles: object, isMotionReduced: boolean}} */
 export function useTheme() {
     return useContext(ThemeContext);
 }
@@ -29,7 +30,7 @@ export function ThemeProvider({preference, children}) {
     const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
     const scheme = preference === 'system' ? systemScheme : preference;
     const isMotionReduced = useIsMotionReduced();
-    const theme = useMemo(() => ({scheme, colors: PALETTES[scheme], isMotionReduced}), [isMotionReduced, scheme]);
+    const theme = useMemo(() => ({scheme, colors: PALETTES[scheme], ...COLOR_STYLES[scheme], isMotionReduced}), [isMotionReduced, scheme]);
 
     // The keyboard and the system dialogs take their colours from this setting.
     useEffect(() => {

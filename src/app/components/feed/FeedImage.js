@@ -6,9 +6,9 @@ import {Icon} from '../Icon.js';
 
 /** Shows the feed image at `path`, or a silhouette when `path` is null or the image cannot be loaded. `style` must set its size. */
 export function FeedImage({path, placeholderIcon = UserRound, placeholderSize = 32, style, testID, ...imageProps}) {
-    const {colors} = useTheme();
+    const {fillStyles} = useTheme();
     const {source, reportError} = useImageSource(path);
-    const frameStyle = [{backgroundColor: colors.surfaceRaised}, style];
+    const frameStyle = [fillStyles.surfaceRaised, style];
 
     if (source === null) {
         return (

@@ -2,9 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 
 export function Divider({style}) {
-    const {colors} = useTheme();
+    const {fillStyles} = useTheme();
 
-    return <View style={[styles.divider, {backgroundColor: colors.border}, style]} />;
+    return <View style={[styles.divider, fillStyles.border, style]} />;
 }
 
 const styles = StyleSheet.create({
