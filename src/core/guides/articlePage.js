@@ -1,9 +1,8 @@
+import {DEFAULT_IMAGE_SIZE} from '../feed/richText.js';
 import {buildArticleCss} from './articleCss.js';
 import {formatGuideDetails} from './guideLabels.js';
 import {buildHtmlPage, escapeHtml} from './htmlPage.js';
 import {sanitizeArticleBody} from './sanitizeArticleBody.js';
-
-const DEFAULT_IMAGE_SIZE = {width: 1280, height: 720};
 
 function parseImageSize({width, height}) {
     return Number(width) > 0 && Number(height) > 0 ? {width: Number(width), height: Number(height)} : DEFAULT_IMAGE_SIZE;

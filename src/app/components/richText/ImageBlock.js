@@ -1,12 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '#app/theme/metrics.js';
+import {DEFAULT_IMAGE_SIZE} from '#core/feed/richText.js';
 import {FeedImage} from '../feed/FeedImage.js';
-
-const DEFAULT_SIZE = {width: 1280, height: 720};
 
 /** An image at the width of the body, or at its own width when that is smaller. */
 export function ImageBlock({block: {path, description, size}}) {
-    const {width, height} = size ?? DEFAULT_SIZE;
+    const {width, height} = size ?? DEFAULT_IMAGE_SIZE;
     const accessibilityProps = description === '' ? null : {accessible: true, 'aria-label': description, role: 'img'};
 
     return (
