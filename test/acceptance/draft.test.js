@@ -7,7 +7,7 @@ function readScore(row) {
     return Number(within(row).getByTestId('score').props.children.replace('−', '-'));
 }
 
-test('acceptance check 3: two enemies give ten other heroes in descending score order', async () => {
+test('with two enemies, Draft suggests ten other heroes in descending score order', async () => {
     await launchDraft();
 
     await pressByTestId('draft-slot-enemy-0');
@@ -20,7 +20,7 @@ test('acceptance check 3: two enemies give ten other heroes in descending score 
     expect(screen.queryAllByTestId(/^suggestion-(kurai|sable)$/)).toEqual([]);
 });
 
-test('acceptance check 4: "Add to allies" with five allies says that the team is full and adds nothing', async () => {
+test('"Add to allies" with five allies says that the team is full and adds nothing', async () => {
     const allyIds = ['aldric', 'ankhet', 'aurel', 'brumm', 'corvo'];
     const device = await launchDraft();
     await pressByTestId('draft-slot-ally-0');
@@ -41,19 +41,19 @@ describe('after an offline relaunch', () => {
         await launchDraft(device);
     });
 
-    test('acceptance check 10: Draft shows cached suggestions and the "Last updated" banner', () => {
+    test('Draft shows cached suggestions and the "Last updated" banner', () => {
         expect(listVisibleHeroIds('suggestion-')).toHaveLength(10);
         expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
     });
 
-    test('acceptance check 10: the picker shows the cached roster and the "Last updated" banner', async () => {
+    test('the picker shows the cached roster and the "Last updated" banner', async () => {
         await pressByTestId('draft-slot-enemy-0');
 
         expect(listVisibleHeroIds('hero-tile-')).toHaveLength(25);
         expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
     });
 
-    test('acceptance check 10: Draft Analysis shows cached picks and the "Last updated" banner', async () => {
+    test('Draft Analysis shows cached picks and the "Last updated" banner', async () => {
         await pressButton('Analysis');
 
         expect(listVisibleHeroIds('analysis-ally-')).toHaveLength(10);

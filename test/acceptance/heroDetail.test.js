@@ -9,7 +9,7 @@ function expectTexts(elements, expectedTexts) {
     elements.forEach((element, index) => expect(element).toHaveTextContent(expectedTexts[index]));
 }
 
-test('acceptance check 5: Overview shows a 4-axis chart with values from 0 to 100', async () => {
+test('Overview shows a 4-axis chart with values from 0 to 100', async () => {
     await launchApp();
 
     await pressByTestId('tab-heroes');
@@ -19,7 +19,7 @@ test('acceptance check 5: Overview shows a 4-axis chart with values from 0 to 10
     expect(screen.getAllByTestId('radar-vertex')).toHaveLength(4);
 });
 
-test('acceptance check 5: Skills lists the combos as numbered steps', async () => {
+test('Skills lists the combos as numbered steps', async () => {
     await launchHeroDetail('Skills');
 
     expectTexts(screen.getAllByTestId('combo-step'), ['1Charge in.', '2Raise the wall.', '3Hold the line.']);
@@ -45,14 +45,14 @@ describe('after one launch online, a relaunch offline', () => {
         ['Builds', 'Global #1 Aldric'],
         ['Guides', 'Holding the line'],
         ['Lore', 'Aldric guards the northern pass.'],
-    ])('acceptance check 10: %s shows cached content and the "Last updated" banner', async (tabName, expectedText) => {
+    ])('%s shows cached content and the "Last updated" banner', async (tabName, expectedText) => {
         await relaunchOffline(tabName);
 
         expect(screen.getByText(expectedText)).toBeOnTheScreen();
         expectBanner('hero-detail-screen');
     });
 
-    test('acceptance check 10: an article shows its text, its cached image and the banner', async () => {
+    test('an article shows its text, its cached image and the banner', async () => {
         await relaunchOffline('Guides');
 
         await pressByTestId('guide-row-aldric-guide');
@@ -61,7 +61,7 @@ describe('after one launch online, a relaunch offline', () => {
         expectBanner('guide-viewer-screen');
     });
 
-    test('acceptance check 10: Compare shows cached rates and the banner', async () => {
+    test('Compare shows cached rates and the banner', async () => {
         await relaunchOffline('Overview');
 
         await pressButton('Compare');

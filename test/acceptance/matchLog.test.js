@@ -4,7 +4,7 @@ import {finishPrefetch, launchApp, pressButton, pressByRole, pressByTestId, setO
 import {createMatch} from '#test/support/factories.js';
 import {createDeviceWithMatches, fillNewMatch, launchAtRoute, logMatch, selectMatchDate, swipeRowOpen} from '#test/support/matchLogDriver.js';
 
-test('acceptance check 7: logging a win with 5/2/7 lists 1 game, 100% wins and KDA 6.0', async () => {
+test('logging a win with 5/2/7 lists 1 game, 100% wins and KDA 6.0', async () => {
     await launchAtRoute('MyHeroStats');
     expect(screen.getByText('Log your first match')).toBeOnTheScreen();
 
@@ -18,7 +18,7 @@ test('acceptance check 7: logging a win with 5/2/7 lists 1 game, 100% wins and K
     expect(row.getByText('6.0')).toBeOnTheScreen();
 });
 
-test('acceptance check 8: 120 kills and a future date block Save and show both errors', async () => {
+test('120 kills and a future date block Save and show both errors', async () => {
     const device = await launchAtRoute('MyHeroStats');
 
     await fillNewMatch({kills: '120'});
@@ -30,7 +30,7 @@ test('acceptance check 8: 120 kills and a future date block Save and show both e
     expect(await device.readRecord(matchLogRecord)).toBeUndefined();
 });
 
-test('acceptance check 9: swiping to delete the only match and confirming shows "Log your first match"', async () => {
+test('swiping to delete the only match and confirming shows "Log your first match"', async () => {
     const device = await launchAtRoute('MyHeroStats', await createDeviceWithMatches([createMatch()]));
 
     await swipeRowOpen('hero-stats-row-aldric');
@@ -41,7 +41,7 @@ test('acceptance check 9: swiping to delete the only match and confirming shows 
     expect(await device.readRecord(matchLogRecord)).toEqual([]);
 });
 
-test('acceptance check 10: after an offline relaunch, a match is logged with the cached roster', async () => {
+test('after an offline relaunch, a match is logged with the cached roster', async () => {
     const device = await launchApp(await createDeviceWithMatches([createMatch()]));
     await finishPrefetch();
     await setOffline(device, true);

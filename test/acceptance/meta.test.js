@@ -12,7 +12,7 @@ function listTopRowIds(stats, rateKey) {
     return topStats.map((stat) => `meta-row-${stat.heroId}`);
 }
 
-test('acceptance check 1: choosing a rank and region lists heroes by win rate, each with three percentages', async () => {
+test('choosing a rank and region lists heroes by win rate, each with three percentages', async () => {
     const {feedServer} = await launchApp();
 
     await selectDropdownOption('Rank', 'Mythic');
@@ -25,7 +25,7 @@ test('acceptance check 1: choosing a rank and region lists heroes by win rate, e
     }
 });
 
-test('acceptance check 2: tapping Ban reorders the rows by descending ban rate', async () => {
+test('tapping Ban reorders the Meta rows by descending ban rate', async () => {
     const {feedServer} = await launchApp();
 
     await pressByRole('radio', 'Ban');

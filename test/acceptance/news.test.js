@@ -16,7 +16,7 @@ async function relaunchOffline() {
     await launchApp(device);
 }
 
-test('acceptance check 6: a post under Skins lists each item with its diamond amount', async () => {
+test('a post under Skins lists each item with its diamond amount', async () => {
     const costs = [
         {label: 'Neon Festival Kurai', diamonds: 899},
         {label: 'Parade bundle', diamonds: 1499},
@@ -33,7 +33,7 @@ test('acceptance check 6: a post under Skins lists each item with its diamond am
     expect(costLines[1]).toHaveTextContent('Parade bundle1,499');
 });
 
-test('acceptance check 10: News and News Detail show cached content and the banner after an offline relaunch', async () => {
+test('News and News Detail show cached content and the banner after an offline relaunch', async () => {
     await relaunchOffline();
 
     await pressByTestId('tab-news');
@@ -43,7 +43,7 @@ test('acceptance check 10: News and News Detail show cached content and the bann
     expectCachedContent('news-detail-screen', /Shields are weaker/);
 });
 
-test('acceptance check 10: Fan Art and its viewer show cached content and the banner after an offline relaunch', async () => {
+test('Fan Art and its viewer show cached content and the banner after an offline relaunch', async () => {
     await relaunchOffline();
 
     await openFromMore('FanArt');

@@ -36,12 +36,12 @@ describe('after one launch online, a relaunch offline', () => {
         await launchApp(device);
     });
 
-    test('acceptance check 10: Meta shows cached rows and the "Last updated" banner', () => {
+    test('Meta shows cached rows and the "Last updated" banner', () => {
         expectMetaRows();
         expect(screen.getByText('Last updated 3 hours ago')).toBeOnTheScreen();
     });
 
-    test('acceptance check 10: Heroes shows the cached roster and the "Last updated" banner', async () => {
+    test('Heroes shows the cached roster and the "Last updated" banner', async () => {
         await pressByTestId('tab-heroes');
 
         expect(screen.getByTestId('hero-tile-aldric')).toBeOnTheScreen();

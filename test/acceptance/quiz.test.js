@@ -6,7 +6,7 @@ import {startQuiz} from '#test/support/gamesDriver.js';
 import {launchAtRoute} from '#test/support/matchLogDriver.js';
 import {createTestDevice} from '#test/support/testDevice.js';
 
-test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banner and a quiz uses cached portraits', async () => {
+test('after an offline relaunch, Quiz Setup shows the banner and a quiz uses cached portraits', async () => {
     const device = await launchApp();
 
     await finishPrefetch();
@@ -18,7 +18,7 @@ test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banne
     expect(screen.getByTestId('quiz-portrait').props.source.uri).toMatch(/^file:/);
 });
 
-test('acceptance check 11: an unanswered 10-question Portrait quiz scores 0/10 and leaves the best score unchanged', async () => {
+test('an unanswered 10-question Portrait quiz scores 0/10 and leaves the best score unchanged', async () => {
     const device = createTestDevice();
 
     await device.seedRecord(quizScoresRecord, [{mode: 'portrait', length: 10, best: 6, lastPlayed: '2027-01-08T12:00:00.000Z'}]);

@@ -4,7 +4,7 @@ import {finishPrefetch, launchApp, pressButton, pressByRole, pressElement, setOf
 import {getLockCheckbox, listTeamHeroes} from '#test/support/gamesDriver.js';
 import {launchAtRoute} from '#test/support/matchLogDriver.js';
 
-test('acceptance check 10: after an offline relaunch, Random Team shows the banner and draws from the cached roster', async () => {
+test('after an offline relaunch, Random Team shows the banner and draws from the cached roster', async () => {
     const device = await launchApp();
 
     await finishPrefetch();
@@ -16,7 +16,7 @@ test('acceptance check 10: after an offline relaunch, Random Team shows the bann
     expect(listTeamHeroes()).toHaveLength(5);
 });
 
-test('acceptance check 12: with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async () => {
+test('with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async () => {
     await launchAtRoute('RandomTeam');
     await pressByRole('switch', 'One per lane');
     const previousHeroes = listTeamHeroes();

@@ -28,7 +28,7 @@ test.beforeEach(async ({app, page}) => {
     await expect(page.getByText('General picks')).toBeVisible();
 });
 
-test('acceptance check 3: two enemies give ten other heroes in descending score order', async ({page}) => {
+test('with two enemies, Draft suggests ten other heroes in descending score order', async ({page}) => {
     await page.getByTestId('draft-slot-enemy-0').tap();
     const enemyIds = await pickHeroes(page, 2);
     await closePicker(page);
@@ -41,7 +41,7 @@ test('acceptance check 3: two enemies give ten other heroes in descending score 
     expect(scores).toEqual([...scores].sort((first, second) => second - first));
 });
 
-test('acceptance check 4: "Add to allies" with five allies says that the team is full and adds nothing', async ({page}) => {
+test('"Add to allies" with five allies says that the team is full and adds nothing', async ({page}) => {
     await page.getByTestId('draft-slot-ally-0').tap();
     await pickHeroes(page, 5);
     await page.getByRole('tab', {name: 'Synergy'}).tap();
@@ -54,7 +54,7 @@ test('acceptance check 4: "Add to allies" with five allies says that the team is
     await expect(page.getByTestId(/^draft-slot-/)).toHaveText(expectedNames);
 });
 
-test('acceptance check 10: an offline relaunch restores the draft, with the banner on Draft, Analysis and the picker', async ({app, page}) => {
+test('an offline relaunch restores the draft, with the banner on Draft, Analysis and the picker', async ({app, page}) => {
     await app.waitForPrefetch();
     await selectDropdownOption(page, 'Rank', 'Mythic');
     await page.getByTestId('draft-bans').tap();

@@ -61,7 +61,7 @@ test('the viewer is on the same piece after a visit to its hero', async ({page})
     await expectVisiblePiece(page, piece);
 });
 
-test('acceptance check 10: Fan Art and its viewer show cached images and the banner after an offline relaunch', async ({app, page}) => {
+test('Fan Art and its viewer show cached images and the banner after an offline relaunch', async ({app, page}) => {
     await app.waitForPrefetch();
     await app.goOffline();
     await page.route(/\/media\//, (route) => route.abort());

@@ -6,7 +6,7 @@ import {openHero, selectSecondHero, selectSubTab} from './support/heroDetail.js'
 const KORVATH = {id: 'korvath', name: 'Korvath'};
 const SYLWEN = {id: 'sylwen', name: 'Sylwen'};
 
-test('acceptance check 5: Overview shows a 4-axis chart, and Skills lists the combos as numbered steps', async ({app, page}) => {
+test('Overview shows a 4-axis chart, and Skills lists the combos as numbered steps', async ({app, page}) => {
     const {heroes, combos} = await app.fetchFeedBody(HEROES_KEY);
     const {scores} = heroes.find(({id}) => id === KORVATH.id);
     const expectedSteps = combos.filter(({heroId}) => heroId === KORVATH.id).flatMap(({steps}) => steps.map((step, index) => `${index + 1}${step}`));
@@ -23,7 +23,7 @@ test('acceptance check 5: Overview shows a 4-axis chart, and Skills lists the co
     await expect(page.getByTestId('combo-step')).toHaveText(expectedSteps);
 });
 
-test('acceptance check 10: Hero Detail, an article and Compare show cached content and the banner after an offline relaunch', async ({app, page}) => {
+test('Hero Detail, an article and Compare show cached content and the banner after an offline relaunch', async ({app, page}) => {
     const expectBanner = (testId) => expect(page.getByTestId(testId).getByText(/^Last updated/)).toBeVisible();
     await app.launch();
     await app.waitForPrefetch();

@@ -22,7 +22,7 @@ async function getVerticalEdges(locator) {
     return {top: y, bottom: y + height};
 }
 
-test('acceptance check 7: logging a win with 5/2/7 lists 1 game, 100% wins and KDA 6.0', async ({app, page}) => {
+test('logging a win with 5/2/7 lists 1 game, 100% wins and KDA 6.0', async ({app, page}) => {
     await openMyHeroStats(app, page);
     await expect(page.getByText('Log your first match')).toBeVisible();
 
@@ -35,7 +35,7 @@ test('acceptance check 7: logging a win with 5/2/7 lists 1 game, 100% wins and K
     }
 });
 
-test('acceptance check 8: 120 kills and a future date block Save and show both errors', async ({app, page}) => {
+test('120 kills and a future date block Save and show both errors', async ({app, page}) => {
     await openMyHeroStats(app, page);
 
     await fillNewMatch(page, {kills: '120'});
@@ -49,7 +49,7 @@ test('acceptance check 8: 120 kills and a future date block Save and show both e
     await expect(page.getByText('Log your first match')).toBeVisible();
 });
 
-test('acceptance check 9: a touch swipe, Delete and a confirmation bring back "Log your first match"', async ({app, page}) => {
+test('a touch swipe, Delete and a confirmation bring back "Log your first match"', async ({app, page}) => {
     await openMyHeroStats(app, page, [createMatch()]);
 
     await app.swipeElement(page.getByTestId('hero-stats-row-aldric'), {deltaX: -180});
@@ -116,7 +116,7 @@ test.describe('in São Paulo', () => {
     });
 });
 
-test('acceptance check 10: after an offline relaunch, a match is logged with the cached roster', async ({app, page}) => {
+test('after an offline relaunch, a match is logged with the cached roster', async ({app, page}) => {
     await app.launch({records: createMatchRecords([createMatch()])});
     await expect(page.getByTestId(/^meta-row-/).first()).toBeVisible();
     await app.goOffline();

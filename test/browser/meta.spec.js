@@ -13,7 +13,7 @@ async function expectTopRows(page, stats, rateKey) {
     }
 }
 
-test('acceptance check 1: choosing a rank and region lists heroes by win rate, each with three percentages', async ({app, page}) => {
+test('choosing a rank and region lists heroes by win rate, each with three percentages', async ({app, page}) => {
     await app.launch();
 
     await selectDropdownOption(page, 'Rank', 'Mythic');
@@ -22,7 +22,7 @@ test('acceptance check 1: choosing a rank and region lists heroes by win rate, e
     await expectTopRows(page, await app.fetchFeedBody(getMetaKey('Mythic', 'Southeast Asia')), 'winRate');
 });
 
-test('acceptance check 2: tapping Ban reorders the rows by descending ban rate', async ({app, page}) => {
+test('tapping Ban reorders the Meta rows by descending ban rate', async ({app, page}) => {
     await app.launch();
 
     await page.getByRole('radio', {name: 'Ban'}).click();
@@ -30,7 +30,7 @@ test('acceptance check 2: tapping Ban reorders the rows by descending ban rate',
     await expectTopRows(page, await app.fetchFeedBody(getMetaKey('All', 'Global')), 'banRate');
 });
 
-test('acceptance check 10: Meta and Heroes show cached content and the banner after an offline relaunch', async ({app, page}) => {
+test('Meta and Heroes show cached content and the banner after an offline relaunch', async ({app, page}) => {
     await app.launch();
     await app.waitForPrefetch();
     await app.goOffline();

@@ -4,7 +4,7 @@ import {expect, test} from './support/fixtures.js';
 import {mockFeedBody} from './support/heroDetail.js';
 import {expectDecodedImages, openNewestPost, openNews, selectCategory} from './support/newsSteps.js';
 
-test('acceptance check 6: a post under Skins lists each item with its diamond amount', async ({app, page}) => {
+test('a post under Skins lists each item with its diamond amount', async ({app, page}) => {
     const post = (await app.fetchFeedBody(NEWS_KEY)).find(({category, costs}) => category === 'skin' && costs.length > 1);
 
     await app.launch();
@@ -15,7 +15,7 @@ test('acceptance check 6: a post under Skins lists each item with its diamond am
     await expect(page.getByTestId('cost-line')).toHaveText(post.costs.map(({label, diamonds}) => label + diamonds.toLocaleString('en-US')));
 });
 
-test('acceptance check 10: News and News Detail show cached posts, their images and the banner after an offline relaunch', async ({app, page}) => {
+test('News and News Detail show cached posts, their images and the banner after an offline relaunch', async ({app, page}) => {
     await app.launch();
     await app.waitForPrefetch();
     await app.goOffline();

@@ -6,7 +6,7 @@ import {answerLaneQuestion, finishFeedback, freezeClock, startQuiz} from './supp
 
 test.beforeEach(({page}) => freezeClock(page));
 
-test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banner and a quiz uses cached portraits', async ({app, page}) => {
+test('after an offline relaunch, Quiz Setup shows the banner and a quiz uses cached portraits', async ({app, page}) => {
     await app.launch();
     await app.waitForPrefetch();
     await app.goOffline();
@@ -19,7 +19,7 @@ test('acceptance check 10: after an offline relaunch, Quiz Setup shows the banne
     await expect(page.getByTestId('quiz-play-screen').locator('img[src^="blob:"]')).toHaveCount(4);
 });
 
-test('acceptance check 11: an unanswered 10-question Portrait quiz scores 0/10 and leaves the best score unchanged', async ({app, page}) => {
+test('an unanswered 10-question Portrait quiz scores 0/10 and leaves the best score unchanged', async ({app, page}) => {
     await app.launch({records: {quizScores: {schemaVersion: 1, value: [{mode: 'portrait', length: 10, best: 6, lastPlayed: '2027-01-08T12:00:00.000Z'}]}}});
     await openFromMore(page, 'QuizSetup');
     await startQuiz(page, 'Portrait');

@@ -4,7 +4,7 @@ import {openFromMore} from './support/controls.js';
 import {expect, test} from './support/fixtures.js';
 import {generateTeams, listTeamNames, toggleLock} from './support/gameSteps.js';
 
-test('acceptance check 10: after an offline relaunch, Random Team shows the banner and draws from the cached roster', async ({app, page}) => {
+test('after an offline relaunch, Random Team shows the banner and draws from the cached roster', async ({app, page}) => {
     await app.launch();
     await app.waitForPrefetch();
     await app.goOffline();
@@ -18,7 +18,7 @@ test('acceptance check 10: after an offline relaunch, Random Team shows the bann
     await expect(page.getByTestId('random-team-screen').locator('img[src^="blob:"]')).toHaveCount(10);
 });
 
-test('acceptance check 12: with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async ({app, page}) => {
+test('with one per lane, the locked hero stays and the other four change and cover the remaining lanes', async ({app, page}) => {
     const {heroes} = await app.fetchFeedBody(HEROES_KEY);
 
     await app.launch();
