@@ -44,7 +44,10 @@ describe('meta tables', () => {
 
     test.each([
         ['Gloabl', 'Global'],
+        ['Globel', 'Global'],
         ['Europ', 'Europe'],
+        ['Eurape', 'Europe'],
+        ['North Amerika', 'North America'],
         ['North Ameirca', 'North America'],
     ])('the region %s is refused as a misspelling of %s', async (region, expectedRegion) => {
         const report = await buildErrorReport(createFiles({region: 'Europe'}, {region: 'North America'}, {region}));
@@ -55,6 +58,9 @@ describe('meta tables', () => {
     test.each([
         ['North America', 'South America'],
         ['Iceland', 'Ireland'],
+        ['Hebei', 'Hubei'],
+        ['Europa Leste', 'Europa Oeste'],
+        ['EU', 'NA'],
         ['EU', 'EUW'],
         ['Europe', 'Europe W'],
         ['Server1', 'Server11'],

@@ -8,6 +8,12 @@ import {quoteText} from '../values/invalidValue.js';
 /** Shorter words and numbers are codes, in which one character is a real difference: EU and EUW, Server 1 and Server 11. */
 const MIN_WORD_LENGTH = 5;
 
+/**
+ * The words in which a replaced letter is a typing error, because no other region is one letter away from them.
+ * In any other word it can be a real difference: Iceland and Ireland, Hubei and Hebei.
+ */
+const COMMON_REGION_WORDS = ['global', 'africa', 'america', 'americas', 'europe', 'oceania', 'pacific', 'central', 'middle', 'north', 'south', 'southeast'];
+
 function isMixedCase(text) {
     return text !== text.toLowerCase() && text !== text.toUpperCase();
 }
@@ -27,11 +33,14 @@ export function unifyRegionSpellings(rows) {
     }
 }
 
-/** Returns whether the words differ by a missing letter or by two swapped ones. A replaced letter does not count: Iceland is not Ireland. */
+/** Returns whether the words differ by a missing letter, by two swapped ones, or by a replaced letter in one of COMMON_REGION_WORDS. */
 function isMistypedWord(first, second) {
     const sortLetters = (word) => [...word].sort().join('');
     const editDistance = distance(first, second);
-    const isSimilar = first.length === second.length ? editDistance === 2 && sortLetters(first) === sortLetters(second) : editDistance === 1;
+    const hasMissingLetter = editDistance === 1 && first.length !== second.length;
+    const hasSwappedLetters = editDistance === 2 && sortLetters(first) === sortLetters(second);
+    const isMistypedCommonWord = editDistance === 1 && [first, second].some((word) => COMMON_REGION_WORDS.includes(word));
+    const isSimilar = hasMissingLetter || hasSwappedLetters || isMistypedCommonWord;
 
     return isSimilar && Math.max(first.length, second.length) >= MIN_WORD_LENGTH && !/\d/.test(first + second);
 }
