@@ -1,11 +1,11 @@
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
 import pLimit from 'p-limit';
+import {compareStrings} from '../../src/core/collections.js';
 import {buildMatchupMatrix} from '../../src/core/feed/buildMatchupMatrix.js';
 import {buildTrends} from '../../src/core/feed/buildTrends.js';
 import {GLOBAL_REGION} from '../../src/core/feed/enums.js';
 import * as feedKeys from '../../src/core/feed/feedKeys.js';
-import {compareStrings} from './collections.js';
 import {calculateContentHash} from './contentHash.js';
 
 const MAX_CONCURRENT_TABLE_COUNT = 4;

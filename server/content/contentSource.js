@@ -1,5 +1,5 @@
-import moment from 'moment';
-import {compareStrings} from './collections.js';
+import {compareStrings} from '../../src/core/collections.js';
+import {getCalendarDate} from '../../src/core/format/dates.js';
 
 /**
  * A content directory that is being read, and what its readers have reported so far.
@@ -22,7 +22,7 @@ export function createContentSource(directory, now) {
     return {
         directory,
         now,
-        today: moment(now).format('YYYY-MM-DD'),
+        today: getCalendarDate(now),
         errors,
         omissions,
         addError({file, line = null, field = null}, problem) {

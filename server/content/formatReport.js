@@ -1,13 +1,9 @@
-import {groupElements} from './collections.js';
+import {groupElements} from '../../src/core/collections.js';
+import {formatCount} from '../../src/core/format/numbers.js';
 
 const MAX_LINES_PER_GROUP = 10;
 const MAX_LINE_COUNT = 100;
 const MAX_LISTED_LINE_NUMBERS = 5;
-
-/** Returns "1 error" or "1,200 errors". */
-export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
-    return `${count.toLocaleString('en')} ${count === 1 ? singularNoun : pluralNoun}`;
-}
 
 /** Formats errors with the same file and message as one line. */
 function formatRepeatedError([{file, line, message}, ...repeats]) {

@@ -1,13 +1,8 @@
-import {compareStrings} from './collections.js';
+import {compareStrings, sortNewestFirst} from '../../src/core/collections.js';
 
 const nameCollator = new Intl.Collator('en');
 
-/** Records with equal dates keep their order, which is by id. */
-function sortNewestFirst(records, dateKey) {
-    return records.sort((first, second) => compareStrings(second[dateKey], first[dateKey]));
-}
-
-/** Returns the records of `content` that are due at `source.now`, in feed order. The others are reported as omissions. */
+/** Returns the records of `content` that are due at `source.now`, in feed order; equal dates stay in id order. The others are reported as omissions. */
 export function selectCurrentRecords(source, content) {
     const nowDateTime = new Date(source.now).toISOString();
 

@@ -1,4 +1,4 @@
-import {compareStrings} from './collections.js';
+import {compareStrings} from '../../src/core/collections.js';
 import {quoteText} from './values/invalidValue.js';
 
 /**

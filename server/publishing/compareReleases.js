@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {gunzipSync} from 'node:zlib';
+import {indexByField} from '../../src/core/collections.js';
 import {getEmptyBody} from '../../src/core/feed/emptyBodies.js';
 import {RELATIONS} from '../../src/core/feed/enums.js';
 import {BUILDS_KEY, FAN_ART_KEY, getResourceType, GUIDES_KEY, HEROES_KEY, NEWS_KEY} from '../../src/core/feed/feedKeys.js';
@@ -46,7 +47,7 @@ function listFeedKeys(resources, resourceType) {
 function indexRecords(resources, {feedKey, field}) {
     const body = readBody(resources, feedKey);
 
-    return new Map((field ? body[field] : body).map((record) => [record.id, record]));
+    return indexByField(field ? body[field] : body, 'id');
 }
 
 function indexTables(resources, {resourceType}) {

@@ -3,11 +3,29 @@ export function indexByField(records, field) {
     return new Map(records.map((record) => [record[field], record]));
 }
 
+/** Returns a Map from each key to the `elements` that have it, in their original order. */
+export function groupElements(elements, getKey) {
+    const groups = new Map();
+
+    for (const element of elements) {
+        const key = getKey(element);
+        const group = groups.get(key);
+
+        if (group === undefined) {
+            groups.set(key, [element]);
+        } else {
+            group.push(element);
+        }
+    }
+
+    return groups;
+}
+
 export function calculateSum(values) {
     return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Compares by code unit, which orders ISO dates and normalized names and is much faster on Hermes than `localeCompare`. */
+/** Compares by code unit, which orders ISO dates and normalized names alike in every locale, and is much faster on Hermes than `localeCompare`. */
 export function compareStrings(first, second) {
     if (first === second) {
         return 0;

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {Command} from 'commander';
-import {formatCount, formatErrors, formatOmissions} from '../../content/formatReport.js';
+import {formatCount} from '../../../src/core/format/numbers.js';
+import {formatErrors, formatOmissions} from '../../content/formatReport.js';
 import {importMeta} from '../../content/importMeta.js';
 
 const HELP_TEXT = `

@@ -1,7 +1,8 @@
 import {Command} from 'commander';
 import {HEROES_KEY} from '../../../src/core/feed/feedKeys.js';
+import {formatCount} from '../../../src/core/format/numbers.js';
 import {buildRelease} from '../../content/buildRelease.js';
-import {formatCount, formatErrors, formatOmissions} from '../../content/formatReport.js';
+import {formatErrors, formatOmissions} from '../../content/formatReport.js';
 
 const HELP_TEXT = `
 Reports each error with its file, line and field, and exits with status 1 if there is any.

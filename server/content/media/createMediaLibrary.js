@@ -1,7 +1,7 @@
 import {realpath} from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import {groupElements} from '../collections.js';
+import {groupElements} from '../../../src/core/collections.js';
 import {describeFileError} from '../files/fileProblems.js';
 import {InvalidValue, quoteText, rejectText} from '../values/invalidValue.js';
 import {suggestName} from '../values/names.js';

@@ -1,6 +1,6 @@
+import {compareStrings, groupElements} from '../../../src/core/collections.js';
 import {PERIOD_DAYS, RELATIONS} from '../../../src/core/feed/enums.js';
 import {convertToFixedPoint, FIXED_POINT_SCALE} from '../../../src/core/feed/statistics.js';
-import {compareStrings, groupElements} from '../collections.js';
 import {readTables} from '../tables/readTable.js';
 import {InvalidValue, rejectText} from '../values/invalidValue.js';
 import {createEnumParser} from '../values/names.js';

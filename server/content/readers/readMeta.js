@@ -1,4 +1,4 @@
-import {compareStrings, groupElements} from '../collections.js';
+import {compareStrings, groupElements} from '../../../src/core/collections.js';
 import {readTables} from '../tables/readTable.js';
 import {createPastDateParser} from '../values/dates.js';
 import {parseRegion} from '../values/text.js';

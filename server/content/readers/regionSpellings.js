@@ -1,7 +1,7 @@
 import {distance} from 'fastest-levenshtein';
+import {compareStrings, groupElements} from '../../../src/core/collections.js';
 import {GLOBAL_REGION} from '../../../src/core/feed/enums.js';
 import {normalizeName} from '../../../src/core/heroes/normalizeName.js';
-import {compareStrings, groupElements} from '../collections.js';
 import {MAX_REGION_COUNT} from '../limits.js';
 import {quoteText} from '../values/invalidValue.js';
 

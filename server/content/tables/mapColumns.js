@@ -1,5 +1,5 @@
+import {groupElements} from '../../../src/core/collections.js';
 import {normalizeName} from '../../../src/core/heroes/normalizeName.js';
-import {groupElements} from '../collections.js';
 import {quoteText} from '../values/invalidValue.js';
 import {findNearestName} from '../values/names.js';
 import {cleanCell, createCellParser} from './cells.js';

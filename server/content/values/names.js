@@ -1,6 +1,6 @@
 import {distance} from 'fastest-levenshtein';
+import {groupElements} from '../../../src/core/collections.js';
 import {normalizeName} from '../../../src/core/heroes/normalizeName.js';
-import {groupElements} from '../collections.js';
 import {InvalidValue, quoteText, rejectText} from './invalidValue.js';
 
 const MAX_COMPARED_LENGTH = 200;

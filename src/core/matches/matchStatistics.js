@@ -1,3 +1,4 @@
+import {groupElements} from '../collections.js';
 import {compareHeroNames} from '../heroes/roster.js';
 import {getMatchHero} from './matchLog.js';
 
@@ -33,27 +34,13 @@ export function summarizeMatches(matches) {
     };
 }
 
-function groupMatchesByHero(matches) {
-    const matchesByHeroId = new Map();
-
-    for (const match of matches) {
-        if (!matchesByHeroId.has(match.heroId)) {
-            matchesByHeroId.set(match.heroId, []);
-        }
-
-        matchesByHeroId.get(match.heroId).push(match);
-    }
-
-    return [...matchesByHeroId.values()];
-}
-
 /**
  * Returns one entry per logged hero: most games first, then by name. `id` is the hero's id, and each `matches` keeps the given order.
  *
  * @returns {{id: string, hero: object, matches: import('./userMatch.js').UserMatch[], summary: MatchSummary}[]}
  */
 export function listHeroStatistics(matches, heroesById) {
-    return groupMatchesByHero(matches)
+    return [...groupElements(matches, (match) => match.heroId).values()]
         .map((heroMatches) => ({
             id: heroMatches[0].heroId,
             hero: getMatchHero(heroMatches[0], heroesById),
