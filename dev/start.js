@@ -1,23 +1,12 @@
 // `npm run dev`: starts the stand-in feed and the browser preview.
+import {readPort} from '../server/http/readHttpSettings.js';
 import {startDevelopmentPreview} from './preview/server/startDevelopmentPreview.js';
 import {startFeed} from './startFeed.js';
 
-const MAX_PORT = 65535;
-
-function readPort(variableName, defaultPort) {
-    const text = process.env[variableName] || String(defaultPort);
-
-    if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) {
-        throw new Error(`${variableName} must be an integer from 0 to ${MAX_PORT}, received "${text}"`);
-    }
-
-    return Number(text);
-}
-
 async function startServers() {
     const host = process.env.FEED_HOST || '127.0.0.1';
-    const feedPort = readPort('FEED_PORT', 4000);
-    const previewPort = readPort('PREVIEW_PORT', 5173);
+    const feedPort = readPort(process.env, 'FEED_PORT', 4000);
+    const previewPort = readPort(process.env, 'PREVIEW_PORT', 5173);
     const feed = await startFeed({host, port: feedPort, isWatching: true, log: console.log});
 
     console.log('Starting the preview');

@@ -1,5 +1,6 @@
 import {isIP} from 'node:net';
 
+const MAX_PORT = 65535;
 const DEFAULT_RATE_LIMIT_PER_MINUTE = 60000;
 const MAX_RATE_LIMIT_PER_MINUTE = 1000000000;
 
@@ -11,6 +12,10 @@ function readInteger(environment, name, {defaultValue, min, max}) {
     }
 
     return Number(text);
+}
+
+export function readPort(environment, name, defaultValue) {
+    return readInteger(environment, name, {defaultValue, min: 0, max: MAX_PORT});
 }
 
 function readTrustedProxies(environment) {
@@ -33,7 +38,7 @@ function readTrustedProxies(environment) {
 export function readHttpSettings(environment) {
     return {
         host: environment.HOST?.trim() || '127.0.0.1',
-        port: readInteger(environment, 'PORT', {defaultValue: 4000, min: 0, max: 65535}),
+        port: readPort(environment, 'PORT', 4000),
         rateLimitPerMinute: readInteger(environment, 'RATE_LIMIT_PER_MINUTE', {
             defaultValue: DEFAULT_RATE_LIMIT_PER_MINUTE,
             min: 1,
