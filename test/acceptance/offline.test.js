@@ -63,7 +63,7 @@ describe('with no cache', () => {
         expect(screen.getByText('Connect once to load data')).toBeOnTheScreen();
     });
 
-    test('the skeleton gives way to "Connect once to load data" after 10 s', async () => {
+    test('the skeleton is replaced by "Connect once to load data" after 10 s', async () => {
         await launchWithFault('timeout');
         expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
 

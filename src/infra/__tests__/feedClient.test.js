@@ -37,7 +37,7 @@ test.each(['networkError', 'serverError', 'notFound', 'truncated', 'malformed', 
     },
 );
 
-test.each(['timeout', 'stalledBody'])('gives up after exactly 10 s on %s', async (faultMode) => {
+test.each(['timeout', 'stalledBody'])('aborts the request after exactly 10 s on %s', async (faultMode) => {
     const onResponse = jest.fn();
     server.faultMode = faultMode;
 

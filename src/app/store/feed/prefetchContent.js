@@ -13,7 +13,7 @@ import {loadFeed} from './feedThunks.js';
 const CONCURRENT_DOWNLOAD_COUNT = 3;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 6;
 
-/** Calls `downloadItem` for each of `items` and gives up when the feed appears to be down. Resolves with whether all succeeded. */
+/** Calls `downloadItem` for each of `items` until MAX_CONSECUTIVE_FAILURE_COUNT downloads fail in a row. Resolves with whether all succeeded. */
 async function downloadAll(items, downloadItem, onSuccess) {
     const limitConcurrency = pLimit(CONCURRENT_DOWNLOAD_COUNT);
     let consecutiveFailureCount = 0;
