@@ -36,12 +36,12 @@ describe('after one launch online, a relaunch offline', () => {
         await launchApp(device);
     });
 
-    test('acceptance check 10: Meta shows cached rows and the "Last updated" banner', () => {
+    test('Meta shows cached rows and the "Last updated" banner', () => {
         expectMetaRows();
         expect(screen.getByText('Last updated 3 hours ago')).toBeOnTheScreen();
     });
 
-    test('acceptance check 10: Heroes shows the cached roster and the "Last updated" banner', async () => {
+    test('Heroes shows the cached roster and the "Last updated" banner', async () => {
         await pressByTestId('tab-heroes');
 
         expect(screen.getByTestId('hero-tile-aldric')).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('with no cache', () => {
         expect(screen.getByText('Connect once to load data')).toBeOnTheScreen();
     });
 
-    test('the skeleton gives way to "Connect once to load data" after 10 s', async () => {
+    test('the skeleton is replaced by "Connect once to load data" after 10 s', async () => {
         await launchWithFault('timeout');
         expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
 
