@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {tintColor} from '#app/theme/colors.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Icon} from './Icon.js';
@@ -7,10 +6,10 @@ import {Text} from './Text.js';
 
 /** A short label on the raised surface or, with `isTinted`, on a tint of its own colour. */
 export function Badge({label, icon, color = 'textPrimary', isTinted = false, style, ...viewProps}) {
-    const {colors} = useTheme();
+    const {fillStyles, tintStyles} = useTheme();
 
     return (
-        <View style={[styles.badge, {backgroundColor: isTinted ? tintColor(colors[color]) : colors.surfaceRaised}, style]} {...viewProps}>
+        <View style={[styles.badge, isTinted ? tintStyles[color] : fillStyles.surfaceRaised, style]} {...viewProps}>
             {icon && <Icon color={color} icon={icon} size={13} />}
             <Text color={color} style={styles.label} variant="captionEmphasis">
                 {label}

@@ -5,7 +5,7 @@ import {COLOR_STYLES} from './colorStyles.js';
 
 const ThemeContext = createContext(null);
 
-/** @returns {{scheme: 'dark' | 'light', colors: typeof PALETTES.dark, textStyles: object, fillStyles: object, isMotionReduced: boolean}} */
+/** @returns {{scheme: 'dark' | 'light', colors: typeof PALETTES.dark, isMotionReduced: boolean} & import('./colorStyles.js').ColorStyles} */
 export function useTheme() {
     return useContext(ThemeContext);
 }

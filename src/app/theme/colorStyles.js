@@ -1,13 +1,24 @@
 import {StyleSheet} from 'react-native';
-import {PALETTES} from './colors.js';
+import {PALETTES, tintColor} from './colors.js';
 
-function createStyles(palette, styleProperty) {
-    return StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, {[styleProperty]: color}])));
-}
+/**
+ * Constant styles by palette colour name. Components that a list repeats use them, because an inline style is processed again at each render.
+ *
+ * @typedef {object} ColorStyles
+ * @property {Record<string, object>} textStyles
+ * @property {Record<string, object>} fillStyles
+ * @property {Record<string, object>} tintStyles A translucent background, for text of the same colour.
+ */
 
+/** @returns {ColorStyles} */
 function createColorStyles(palette) {
-    return {textStyles: createStyles(palette, 'color'), fillStyles: createStyles(palette, 'backgroundColor')};
+    const createStyles = (createStyle) => StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, createStyle(color)])));
+
+    return {
+        textStyles: createStyles((color) => ({color})),
+        fillStyles: createStyles((color) => ({backgroundColor: color})),
+        tintStyles: createStyles((color) => ({backgroundColor: tintColor(color)})),
+    };
 }
 
-/** A text style and a background style for each palette colour. Components that a list repeats use them, because a constant style is not processed again. */
 export const COLOR_STYLES = {dark: createColorStyles(PALETTES.dark), light: createColorStyles(PALETTES.light)};

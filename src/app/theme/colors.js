@@ -3,6 +3,7 @@ const DARK_PALETTE = {
     surface: '#151A28',
     surfaceRaised: '#1F2638',
     border: '#283044',
+    divider: '#283044B3',
     textPrimary: '#EEF1F8',
     textSecondary: '#97A1B8',
     accent: '#F5B942',
@@ -20,6 +21,7 @@ const LIGHT_PALETTE = {
     surface: '#FFFFFF',
     surfaceRaised: '#E9ECF3',
     border: '#D9DEE9',
+    divider: '#D9DEE9B3',
     textPrimary: '#121726',
     textSecondary: '#566078',
     accent: '#8A5A00',
@@ -37,9 +39,9 @@ export const PALETTES = {dark: DARK_PALETTE, light: LIGHT_PALETTE};
 /** Text in a palette colour keeps a contrast of 4.5:1 on a tint of that colour at this opacity. */
 export const TINT_OPACITY = 0.12;
 
-/** Returns the `#RRGGBB` value `color` at `opacity`, from 0 to 1. */
+/** Returns the `#RRGGBB` or `#RRGGBBAA` value `color` at `opacity`, from 0 to 1. */
 export function tintColor(color, opacity = TINT_OPACITY) {
     const alpha = Math.round(opacity * 255);
 
-    return `${color}${alpha.toString(16).padStart(2, '0')}`;
+    return `${color.slice(0, 7)}${alpha.toString(16).padStart(2, '0')}`;
 }

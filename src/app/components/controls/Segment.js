@@ -8,11 +8,11 @@ import {Touchable} from './Touchable.js';
 
 /** One option of a SegmentedControl. */
 export const Segment = memo(function Segment({value, label, isSelected, onSelect}) {
-    const {colors} = useTheme();
+    const {fillStyles} = useTheme();
 
     return (
         <Touchable aria-checked={isSelected} aria-label={label} onPress={() => onSelect(value)} role="radio" style={styles.target}>
-            <View style={[styles.segment, {backgroundColor: isSelected ? colors.accent : colors.surface}]}>
+            <View style={[styles.segment, isSelected ? fillStyles.accent : fillStyles.surface]}>
                 <Text color={isSelected ? 'onAccent' : 'textSecondary'} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} numberOfLines={1} variant="control">
                     {label}
                 </Text>

@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import {tintColor} from '#app/theme/colors.js';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {RADIUS} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {FONTS} from '#app/theme/typography.js';
@@ -7,20 +7,17 @@ import {Text} from '../Text.js';
 
 const TIER_COLORS = {S: 'accent', A: 'ally', B: 'textPrimary', C: 'textSecondary', D: 'negative'};
 
-export function TierBadge({tier}) {
-    const {colors} = useTheme();
+export const TierBadge = memo(function TierBadge({tier}) {
+    const {tintStyles} = useTheme();
     const color = TIER_COLORS[tier];
 
     return (
-        <View style={[styles.badge, {backgroundColor: tintColor(colors[color])}]}>
-            <Text aria-label={`Tier ${tier}`} color={color} style={styles.letter}>
-                {tier}
-            </Text>
-        </View>
+        <Text aria-label={`Tier ${tier}`} color={color} style={[styles.badge, tintStyles[color]]}>
+            {tier}
+        </Text>
     );
-}
+});
 
 const styles = StyleSheet.create({
-    badge: {alignItems: 'center', borderRadius: RADIUS.badge, minWidth: 18},
-    letter: {fontFamily: FONTS.condensedBold, fontSize: 14, lineHeight: 18},
+    badge: {borderRadius: RADIUS.badge, fontFamily: FONTS.condensedBold, fontSize: 14, lineHeight: 18, minWidth: 18, overflow: 'hidden', textAlign: 'center'},
 });

@@ -4,9 +4,9 @@ import {useTheme} from '#app/theme/ThemeProvider.js';
 export function Divider({style}) {
     const {fillStyles} = useTheme();
 
-    return <View style={[styles.divider, fillStyles.border, style]} />;
+    return <View style={[styles.divider, fillStyles.divider, style]} />;
 }
 
 const styles = StyleSheet.create({
-    divider: {height: 1, opacity: 0.7},
+    divider: {height: 1},
 });

@@ -15,10 +15,11 @@ export function MetaResults({feed, filters, onChangeFilters, onOpenHero}) {
     const {roster, stats, trends} = feed.bodies;
     const {lane, sortKey, isMyHeroesOnly} = filters;
     const {heroIds, isLoading: areMyHeroesLoading} = useMyHeroes(isMyHeroesOnly);
-    const rows = useMemo(
-        () => (roster && stats ? sortMetaRows(buildMetaRows({heroes: filterHeroes(roster.heroes, {lane, heroIds}), stats, trends}), sortKey) : []),
-        [heroIds, lane, roster, sortKey, stats, trends],
+    const unsortedRows = useMemo(
+        () => (roster && stats ? buildMetaRows({heroes: filterHeroes(roster.heroes, {lane, heroIds}), stats, trends}) : []),
+        [heroIds, lane, roster, stats, trends],
     );
+    const rows = useMemo(() => sortMetaRows(unsortedRows, sortKey), [sortKey, unsortedRows]);
 
     function renderEmptyState() {
         const filterName = formatRankAndRegion(filters);

@@ -13,7 +13,7 @@ export function getRateColumnWidth(isCompact) {
 /** One rate of a Meta row. With a `meterFraction`, a bar below it shows its position among the other heroes. */
 export function RateCell({rate, color, meterFraction, isCompact}) {
     return (
-        <View style={[styles.cell, {minWidth: getRateColumnWidth(isCompact)}]}>
+        <View style={isCompact ? styles.compactCell : styles.cell}>
             <Text color={color} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
                 {formatRate(rate)}
             </Text>
@@ -25,7 +25,8 @@ export function RateCell({rate, color, meterFraction, isCompact}) {
 }
 
 const styles = StyleSheet.create({
-    cell: {alignItems: 'flex-end'},
+    cell: {alignItems: 'flex-end', minWidth: getRateColumnWidth(false)},
+    compactCell: {alignItems: 'flex-end', minWidth: getRateColumnWidth(true)},
     meter: {marginBottom: -4, width: 42},
     compactMeter: {width: 34},
 });

@@ -1,18 +1,17 @@
 import {StyleSheet} from 'react-native';
 import {Touchable} from '#app/components/controls/Touchable.js';
 import {Text} from '#app/components/Text.js';
-import {tintColor} from '#app/theme/colors.js';
 import {RADIUS, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 
 const APPEARANCE_BY_SIDE = {ally: {label: 'Add to allies', color: 'ally'}, ban: {label: 'Ban', color: 'enemy'}};
 
 export function PlacementButton({hero, side, onPress}) {
-    const {colors} = useTheme();
+    const {tintStyles} = useTheme();
     const {label, color} = APPEARANCE_BY_SIDE[side];
 
     return (
-        <Touchable aria-label={`${label}: ${hero.name}`} onPress={() => onPress(hero)} style={[styles.button, {backgroundColor: tintColor(colors[color])}]}>
+        <Touchable aria-label={`${label}: ${hero.name}`} onPress={() => onPress(hero)} style={[styles.button, tintStyles[color]]}>
             <Text color={color} style={styles.label} variant="captionEmphasis">
                 {label}
             </Text>
