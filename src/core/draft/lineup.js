@@ -64,3 +64,13 @@ export function replaceHero(lineup, replacedHeroId, heroId) {
 export function removeHero(lineup, heroId) {
     return mapSides(lineup, (heroIds) => heroIds.filter((placedId) => placedId !== heroId));
 }
+
+/**
+ * Returns the teams for ranking the replacements of the ally `hero`. It moves to the bans, so that it is neither scored nor suggested.
+ *
+ * @param {Teams} teams
+ * @returns {Teams}
+ */
+export function vacateAllySlot(teams, hero) {
+    return {...teams, ally: teams.ally.filter((ally) => ally.id !== hero.id), ban: [...teams.ban, hero]};
+}

@@ -2,20 +2,20 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {RADIUS, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {FONTS} from '#app/theme/typography.js';
 import {Icon} from '../Icon.js';
 import {Sheet} from '../overlays/Sheet.js';
 import {Text} from '../Text.js';
 import {MenuRow} from './MenuRow.js';
 import {Touchable} from './Touchable.js';
 
-/** A button that opens its `options`, a list of `{value, label}`, in a sheet titled `label`. */
-export function Dropdown({label, icon, options, value, onChange, testID}) {
+/** A button that opens its `options`, a list of `{value, label}`, in a sheet titled `label`. DropdownRow chooses its `density`. */
+export function Dropdown({label, icon, options, value, density, onChange}) {
     const {colors} = useTheme();
-    const isCompact = useIsCompact();
     const [isOpen, setIsOpen] = useState(false);
+    const isCondensed = density === 'condensed';
     const selectedOption = options.find((option) => option.value === value);
 
     function selectOption(option) {
@@ -25,16 +25,13 @@ export function Dropdown({label, icon, options, value, onChange, testID}) {
 
     return (
         <>
-            <Touchable
-                aria-expanded={isOpen}
-                aria-label={`${label}: ${selectedOption.label}`}
-                onPress={() => setIsOpen(true)}
-                style={styles.target}
-                testID={testID}>
-                <View style={[styles.field, {backgroundColor: colors.surface, borderColor: colors.border}]}>
-                    {icon && !isCompact && <Icon color="accent" icon={icon} size={16} />}
-                    <Text variant={isCompact ? 'detailEmphasis' : 'control'}>{selectedOption.label}</Text>
-                    <Icon color="textSecondary" icon={ChevronDown} size={16} />
+            <Touchable aria-expanded={isOpen} aria-label={`${label}: ${selectedOption.label}`} onPress={() => setIsOpen(true)} style={styles.target}>
+                <View style={[styles.field, isCondensed && styles.condensedField, {backgroundColor: colors.surface, borderColor: colors.border}]}>
+                    {icon && density === 'regular' && <Icon color="accent" icon={icon} size={16} />}
+                    <Text style={[styles.label, isCondensed && styles.condensedLabel]} variant={density === 'compact' ? 'detailEmphasis' : 'control'}>
+                        {selectedOption.label}
+                    </Text>
+                    <Icon color="textSecondary" icon={ChevronDown} size={isCondensed ? 12 : 16} />
                 </View>
             </Touchable>
             {isOpen && (
@@ -57,6 +54,9 @@ export function Dropdown({label, icon, options, value, onChange, testID}) {
 }
 
 const styles = StyleSheet.create({
-    target: {justifyContent: 'center', minHeight: TOUCH_TARGET},
+    target: {flexGrow: 1, justifyContent: 'center', minHeight: TOUCH_TARGET},
     field: {alignItems: 'center', borderRadius: RADIUS.control, borderWidth: 1, flexDirection: 'row', gap: 5, minHeight: 36, paddingHorizontal: SPACING.sm},
+    condensedField: {gap: SPACING.xxs, paddingHorizontal: 6},
+    label: {flexGrow: 1},
+    condensedLabel: {fontFamily: FONTS.condensed, fontSize: 15},
 });

@@ -8,6 +8,7 @@ import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
 import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {useToast} from '#app/components/overlays/ToastProvider.js';
+import {useIsMounting} from '#app/hooks/useIsMounting.js';
 import {useRecordUpdater} from '#app/hooks/useRecord.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
@@ -28,6 +29,7 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
     const addSuggestion = useDoubleTapGuard(editor.addAlly);
     const updateDraft = useRecordUpdater(draftRecord);
     const showToast = useToast();
+    const isMounting = useIsMounting();
 
     const openPicker = useCallback(
         (side, replacedHeroId) => {
@@ -38,8 +40,13 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
         [onOpenPicker, showToast],
     );
 
+    // On the first visit, the tab switches at once and the board renders while the matrix is read from disk.
+    if (isMounting || (feed.bodies.roster === null && feed.status === 'loading')) {
+        return <DraftSkeleton />;
+    }
+
     if (feed.bodies.roster === null) {
-        return feed.status === 'loading' ? <DraftSkeleton /> : <ConnectOnce feed={feed} />;
+        return <ConnectOnce feed={feed} />;
     }
 
     if (heroes.length === 0) {

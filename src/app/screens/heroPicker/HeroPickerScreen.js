@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {HeroGridSkeleton} from '#app/components/heroes/HeroGridSkeleton.js';
@@ -6,6 +6,7 @@ import {Screen} from '#app/components/layout/Screen.js';
 import {useFeed} from '#app/hooks/useFeed.js';
 import {useRecord} from '#app/hooks/useRecord.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
+import {vacateAllySlot} from '#core/draft/lineup.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {useDraftData} from '../draft/useDraftData.js';
 import {useLineupEditor} from '../draft/useLineupEditor.js';
@@ -30,6 +31,8 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
     const [{side, replacedHeroId}, setTarget] = useState(initialTarget);
     const replacedHero = teams[side].find((hero) => hero.id === replacedHeroId);
 
+    const replacedAlly = side === 'ally' ? replacedHero : undefined;
+    const bestPickInput = useMemo(() => (input && replacedAlly ? {...input, teams: vacateAllySlot(teams, replacedAlly)} : input), [input, replacedAlly, teams]);
     const selectSide = useCallback((value) => setTarget({side: value}), []);
     const selectHero = useCallback(
         (heroId) => {
@@ -50,6 +53,12 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
     );
 
     function addBestPick(hero) {
+        if (replacedAlly) {
+            selectHero(hero.id);
+
+            return;
+        }
+
         const isLastSlot = editor.addAlly(hero);
 
         if (isLastSlot && side === 'ally') {
@@ -76,7 +85,14 @@ export function HeroPickerScreen({initialTarget, onOpenHero, onClose}) {
                     />
                 )}
             </FeedContent>
-            <PickerFooter feedStatus={feed.status} input={input} isKeyboardVisible={isKeyboardVisible} onAdd={addBestPick} onOpenHero={onOpenHero} />
+            <PickerFooter
+                addLabel={replacedAlly && `Replace ${replacedAlly.name}`}
+                feedStatus={feed.status}
+                input={bestPickInput}
+                isKeyboardVisible={isKeyboardVisible}
+                onAdd={addBestPick}
+                onOpenHero={onOpenHero}
+            />
         </Screen>
     );
 }

@@ -1,4 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
@@ -33,7 +34,7 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
     return (
         <>
             <HeroFilterBar accessory={<MyHeroesChip isSelected={isMyHeroesOnly} onChange={setIsMyHeroesOnly} />} filter={filter} onChange={setFilter} />
-            <DeferredContent>
+            <DeferredContent placeholder={<View style={styles.placeholder} />}>
                 <HeroGrid
                     filterKey={JSON.stringify([filter, isMyHeroesOnly])}
                     heroes={visibleHeroes}
@@ -47,3 +48,7 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    placeholder: {flex: 1},
+});

@@ -34,8 +34,7 @@ export function MyHeroStatsList({matches, onEditMatch, onOpenHeroMatches}) {
         </>
     );
 
-    // The key remounts the list for each tab, which closes the open row and renders only one screen of rows.
-    return <MatchLogList header={header} heroesById={heroesById} key={listTab} onEditRow={editRow} {...listPropsByTab[listTab]} />;
+    return <MatchLogList header={header} heroesById={heroesById} listKey={listTab} onEditRow={editRow} {...listPropsByTab[listTab]} />;
 }
 
 const styles = StyleSheet.create({

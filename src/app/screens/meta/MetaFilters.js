@@ -2,7 +2,6 @@ import Crown from 'lucide-react-native/icons/crown';
 import Globe from 'lucide-react-native/icons/globe';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Dropdown} from '#app/components/controls/Dropdown.js';
 import {DropdownRow} from '#app/components/controls/DropdownRow.js';
 import {createOptions, LANE_FILTER_OPTIONS, RANK_OPTIONS, RATE_OPTIONS} from '#app/components/controls/options.js';
 import {SegmentedControl} from '#app/components/controls/SegmentedControl.js';
@@ -16,11 +15,13 @@ export const MetaFilters = memo(function MetaFilters({filters, regions, onChange
 
     return (
         <>
-            <DropdownRow>
-                <Dropdown icon={Crown} label="Rank" onChange={(rank) => onChange({rank})} options={RANK_OPTIONS} value={filters.rank} />
-                <Dropdown icon={Globe} label="Region" onChange={(region) => onChange({region})} options={regionOptions} value={filters.region} />
-                <Dropdown label="Lane" onChange={(lane) => onChange({lane})} options={LANE_FILTER_OPTIONS} value={filters.lane} />
-            </DropdownRow>
+            <DropdownRow
+                dropdowns={[
+                    {label: 'Rank', icon: Crown, options: RANK_OPTIONS, value: filters.rank, onChange: (rank) => onChange({rank})},
+                    {label: 'Region', icon: Globe, options: regionOptions, value: filters.region, onChange: (region) => onChange({region})},
+                    {label: 'Lane', options: LANE_FILTER_OPTIONS, value: filters.lane, onChange: (lane) => onChange({lane})},
+                ]}
+            />
             <View style={styles.sortRow}>
                 <SegmentedControl
                     label="Sort by"

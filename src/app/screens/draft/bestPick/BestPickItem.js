@@ -27,6 +27,6 @@ export const BestPickItem = memo(function BestPickItem({hero, score, onPress}) {
 });
 
 const styles = StyleSheet.create({
-    item: {alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.xs + SPACING.xxs, minHeight: TOUCH_TARGET},
-    text: {flex: 1},
+    item: {alignItems: 'flex-end', flex: 1, flexDirection: 'row', gap: SPACING.xs + SPACING.xxs, minHeight: TOUCH_TARGET, paddingBottom: 6},
+    text: {flex: 1, marginBottom: -SPACING.xxs},
 });

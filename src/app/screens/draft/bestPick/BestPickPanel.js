@@ -16,21 +16,25 @@ function formatTitle(input) {
 }
 
 /** The three best picks, on Draft and in the picker's footer. `input` is null until the feed has loaded. */
-export function BestPickPanel({input, feedStatus, accessory, onAdd, onOpenHero}) {
+export function BestPickPanel({input, feedStatus, accessory, addLabel, onAdd, onOpenHero}) {
     const bestPicks = useMemo(() => (input === null ? [] : listBestPicks(input)), [input]);
     const [selectedHeroId, setSelectedHeroId] = useState(null);
     const selectedPick = bestPicks.find((bestPick) => bestPick.hero.id === selectedHeroId);
 
     function renderPicks() {
         if (input === null && feedStatus !== 'unavailable') {
-            return <SkeletonBlock height={32} width="100%" />;
+            return (
+                <View style={[styles.fill, styles.centered]}>
+                    <SkeletonBlock height={32} />
+                </View>
+            );
         }
 
         const message = input === null ? 'Connect to load this rank and date range.' : describeMissingPicks(bestPicks, input.teams, 'ally');
 
         if (message !== null) {
             return (
-                <Text color="textSecondary" style={styles.fill} variant="detail">
+                <Text color="textSecondary" style={[styles.fill, styles.centered]} variant="detail">
                     {message}
                 </Text>
             );
@@ -54,7 +58,14 @@ export function BestPickPanel({input, feedStatus, accessory, onAdd, onOpenHero})
                 {renderPicks()}
             </View>
             {selectedPick && (
-                <BestPickSheet bestPick={selectedPick} input={input} onAdd={onAdd} onClose={() => setSelectedHeroId(null)} onOpenHero={onOpenHero} />
+                <BestPickSheet
+                    addLabel={addLabel}
+                    bestPick={selectedPick}
+                    input={input}
+                    onAdd={onAdd}
+                    onClose={() => setSelectedHeroId(null)}
+                    onOpenHero={onOpenHero}
+                />
             )}
         </>
     );
@@ -63,5 +74,7 @@ export function BestPickPanel({input, feedStatus, accessory, onAdd, onOpenHero})
 const styles = StyleSheet.create({
     header: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, zIndex: 1},
     fill: {flex: 1},
-    picks: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, minHeight: TOUCH_TARGET + SPACING.xs},
+    centered: {alignSelf: 'center'},
+    // A name on two lines grows upward, so the scores stay level.
+    picks: {alignItems: 'flex-end', flexDirection: 'row', gap: SPACING.xs, minHeight: TOUCH_TARGET + SPACING.xs},
 });

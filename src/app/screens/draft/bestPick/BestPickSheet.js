@@ -17,7 +17,7 @@ import {BEST_PICK_EXPLANATION, BEST_PICK_TERMS} from './bestPickText.js';
 const BREAKDOWN_LABELS = {counter: 'Against enemies', synergy: 'With allies'};
 
 /** The reasons for one BestPick, and its actions. */
-export function BestPickSheet({bestPick, input, onAdd, onOpenHero, onClose}) {
+export function BestPickSheet({bestPick, input, addLabel = 'Add to allies', onAdd, onOpenHero, onClose}) {
     const {hero, score} = bestPick;
     const {matrix, teams} = input;
     const breakdowns = RELATIONS.map((relation) => ({relation, pairs: listPairScores(matrix, relation, hero, teams[SIDE_BY_RELATION[relation]])}));
@@ -50,7 +50,7 @@ export function BestPickSheet({bestPick, input, onAdd, onOpenHero, onClose}) {
                 </Text>
                 <View style={styles.actions}>
                     <Button label="Hero details" onPress={() => runAction(onOpenHero, hero.id)} style={styles.action} variant="secondary" />
-                    <Button label="Add to allies" onPress={() => runAction(onAdd, hero)} style={styles.action} />
+                    <Button label={addLabel} onPress={() => runAction(onAdd, hero)} style={styles.action} />
                 </View>
             </View>
         </Sheet>

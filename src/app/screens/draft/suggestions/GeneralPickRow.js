@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {Text} from '#app/components/Text.js';
 import {getWinRateColor} from '#app/theme/valueColors.js';
 import {formatRate} from '#core/format/numbers.js';
 import {CandidateRow} from './CandidateRow.js';
 import {LANE_TAKEN_TAG, SuggestionFrame} from './SuggestionFrame.js';
 
-export function GeneralPickRow({row, onAdd, onOpenHero}) {
+export const GeneralPickRow = memo(function GeneralPickRow({row, onAdd, onOpenHero}) {
     const {hero, stat, isLowSample, isLaneTaken} = row;
     const winRate = (
         <Text color={isLowSample ? 'textSecondary' : getWinRateColor(stat.winRate)} variant="title">
@@ -24,4 +25,4 @@ export function GeneralPickRow({row, onAdd, onOpenHero}) {
             />
         </SuggestionFrame>
     );
-}
+});

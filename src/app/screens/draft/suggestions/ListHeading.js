@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Caption} from '#app/components/Caption.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
@@ -9,7 +10,7 @@ const EXPLANATION =
     'The big number is the average of the small ones, where – means no data and counts as 0, and * marks fewer than 100 matches. ' +
     'Until you add a hero to that side, the tab lists the highest win rates.';
 
-export function ListHeading({label, caption}) {
+export const ListHeading = memo(function ListHeading({label, caption}) {
     return (
         <View style={styles.heading}>
             <Text color="textSecondary" role="heading" variant="sectionLabel">
@@ -21,7 +22,7 @@ export function ListHeading({label, caption}) {
             </View>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     heading: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, zIndex: 1},

@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import {useDeferredValue, useMemo} from 'react';
 import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
@@ -18,6 +19,12 @@ function formatHeading(relation, heroCount) {
 
 /** The content of the selected tab: suggestions, general picks while the relevant side is empty, or the reason why there are no rows. */
 export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero, onClearFilters}) {
+    // The tab's underline moves first, and its rows follow.
+    const relation = useDeferredValue(draft.relation);
+    const heroCount = input?.teams[SIDE_BY_RELATION[relation]].length;
+    const isGeneral = heroCount === 0;
+    const rows = useMemo(() => input && (isGeneral ? listGeneralPicks(input) : listSuggestions(input, relation)), [input, isGeneral, relation]);
+
     if (feed.status === 'unavailable') {
         const message = `Connect to load ${formatRankAndPeriod(draft)}, or choose another rank or date range.`;
 
@@ -28,10 +35,7 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
         return <ListSkeleton rowCount={4} />;
     }
 
-    const {relation} = draft;
-    const {matrix, stats, teams} = input;
-    const heroCount = teams[SIDE_BY_RELATION[relation]].length;
-    const isGeneral = heroCount === 0;
+    const {matrix, stats} = input;
 
     if (isGeneral ? stats.length === 0 : isMatrixEmpty(matrix)) {
         return (
@@ -43,8 +47,6 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
             />
         );
     }
-
-    const rows = isGeneral ? listGeneralPicks(input) : listSuggestions(input, relation);
 
     if (rows.length === 0) {
         return <NoMatchingHeroes myHeroIds={input.myHeroIds} onClear={onClearFilters} />;

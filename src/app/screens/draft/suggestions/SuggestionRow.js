@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
@@ -8,7 +9,7 @@ import {PairBreakdown} from './PairBreakdown.js';
 import {LANE_TAKEN_TAG, SuggestionFrame} from './SuggestionFrame.js';
 
 /** A breakdown that is too long to fit beside the button takes a line of its own. */
-export function SuggestionRow({suggestion, relation, onAdd, onOpenHero}) {
+export const SuggestionRow = memo(function SuggestionRow({suggestion, relation, onAdd, onOpenHero}) {
     const {hero, score, pairs, isLaneTaken} = suggestion;
     const isCompact = useIsCompact();
     const isBreakdownInline = pairs.length <= (isCompact ? 2 : 3);
@@ -28,7 +29,7 @@ export function SuggestionRow({suggestion, relation, onAdd, onOpenHero}) {
             {!isBreakdownInline && <PairBreakdown pairs={pairs} relation={relation} style={[styles.breakdown, !isCompact && styles.indented]} />}
         </SuggestionFrame>
     );
-}
+});
 
 const styles = StyleSheet.create({
     breakdown: {marginTop: -SPACING.xs, paddingBottom: SPACING.sm},

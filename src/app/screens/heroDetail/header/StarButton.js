@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import {memo} from 'react';
 import {useDispatch} from 'react-redux';
 import {IconButton} from '#app/components/controls/IconButton.js';
 import {useToast} from '#app/components/overlays/ToastProvider.js';
@@ -12,7 +13,7 @@ function toggleHeroId(heroIds, heroId) {
 }
 
 /** The star changes only after the write succeeds, so it always shows what is stored. */
-export function StarButton({hero}) {
+export const StarButton = memo(function StarButton({hero}) {
     const dispatch = useDispatch();
     const showToast = useToast();
     const isStarred = useRecord(starredHeroesRecord).value.includes(hero.id);
@@ -36,4 +37,4 @@ export function StarButton({hero}) {
             role="checkbox"
         />
     );
-}
+});

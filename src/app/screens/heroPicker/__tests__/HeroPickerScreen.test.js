@@ -117,6 +117,38 @@ test('updates the best pick after a tap', async () => {
     expect(screen.getByLabelText('Best pick: Elka, +65.66')).toBeOnTheScreen();
 });
 
+describe('while an ally of a full team is replaced', () => {
+    beforeEach(async () => {
+        await launchStoredDraft({
+            ally: FULL_TEAM,
+            lane: 'Jungle',
+            matchups: [{heroId: 'elka', otherHeroId: 'kurai', relation: 'synergy', score: 0.2}],
+            stats: [
+                {heroId: 'elka', winRate: 0.55},
+                {heroId: 'kurai', winRate: 0.9},
+            ],
+        });
+        await pressByTestId('draft-slot-ally-0');
+        await pressButton('Replace');
+    });
+
+    test('the best pick ignores the synergy with that ally', () => {
+        expect(screen.getByLabelText('Best pick: Elka, +5.00')).toBeOnTheScreen();
+    });
+
+    test('that ally is not a best pick', () => {
+        expect(screen.queryByTestId('best-pick-hero-kurai')).toBeNull();
+    });
+
+    test('a best pick takes the slot of that ally', async () => {
+        await pressByTestId('best-pick-hero-elka');
+
+        await pressButton('Replace Kurai');
+
+        expect(screen.getByTestId('draft-slot-ally-0')).toHaveTextContent('Elka');
+    });
+});
+
 test('works offline with a rank that is not cached', async () => {
     await setOffline(await launchDraft(), true);
     await selectDropdownOption('Rank', 'Mythic');
