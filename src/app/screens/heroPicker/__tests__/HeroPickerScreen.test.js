@@ -121,10 +121,10 @@ describe('while an ally of a full team is replaced', () => {
     beforeEach(async () => {
         await launchStoredDraft({
             ally: FULL_TEAM,
-            lane: 'Jungle',
-            matchups: [{heroId: 'elka', otherHeroId: 'kurai', relation: 'synergy', score: 0.2}],
+            lane: 'Mid',
+            matchups: [{heroId: 'aurel', otherHeroId: 'kurai', relation: 'synergy', score: 0.2}],
             stats: [
-                {heroId: 'elka', winRate: 0.55},
+                {heroId: 'aurel', winRate: 0.55},
                 {heroId: 'kurai', winRate: 0.9},
             ],
         });
@@ -133,7 +133,7 @@ describe('while an ally of a full team is replaced', () => {
     });
 
     test('the best pick ignores the synergy with that ally', () => {
-        expect(screen.getByLabelText('Best pick: Elka, +5.00')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Best pick: Aurel, +5.00')).toBeOnTheScreen();
     });
 
     test('that ally is not a best pick', () => {
@@ -141,11 +141,11 @@ describe('while an ally of a full team is replaced', () => {
     });
 
     test('a best pick takes the slot of that ally', async () => {
-        await pressByTestId('best-pick-hero-elka');
+        await pressByTestId('best-pick-hero-aurel');
 
         await pressButton('Replace Kurai');
 
-        expect(screen.getByTestId('draft-slot-ally-0')).toHaveTextContent('Elka');
+        expect(screen.getByTestId('draft-slot-ally-0')).toHaveTextContent('Aurel');
     });
 });
 
