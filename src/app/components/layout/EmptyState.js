@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {joinLastWords} from '#core/format/lineBreaks.js';
 import {Button} from '../controls/Button.js';
 import {Icon} from '../Icon.js';
 import {Text} from '../Text.js';
@@ -10,18 +11,19 @@ import {Text} from '../Text.js';
 export function EmptyState({icon, title, message, actionLabel, onAction, isActionBusy, testID}) {
     const {colors} = useTheme();
     const isShortWindow = useIsShortWindow();
-    const circleSize = isShortWindow ? 56 : 104;
+    const circleSize = isShortWindow ? 44 : 104;
+    const textStyle = [styles.text, isShortWindow && styles.shortText];
 
     return (
-        <View style={styles.container} testID={testID}>
+        <View style={[styles.container, isShortWindow && styles.shortContainer]} testID={testID}>
             <View style={[styles.circle, {backgroundColor: colors.surface, borderColor: colors.border, height: circleSize, width: circleSize}]}>
                 <Icon color="accent" icon={icon} size={Math.round(circleSize * 0.44)} />
             </View>
-            <Text role="heading" style={styles.text} variant={isShortWindow ? 'title' : 'headline'}>
-                {title}
+            <Text role="heading" style={textStyle} variant={isShortWindow ? 'title' : 'headline'}>
+                {joinLastWords(title)}
             </Text>
-            <Text color="textSecondary" style={styles.text} variant={isShortWindow ? 'detail' : 'body'}>
-                {message}
+            <Text color="textSecondary" style={textStyle} variant={isShortWindow ? 'detail' : 'body'}>
+                {joinLastWords(message)}
             </Text>
             {actionLabel ? (
                 <Button
@@ -38,8 +40,10 @@ export function EmptyState({icon, title, message, actionLabel, onAction, isActio
 
 const styles = StyleSheet.create({
     container: {alignItems: 'center', flexGrow: 1, gap: SPACING.sm, justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg},
-    circle: {alignItems: 'center', borderRadius: RADIUS.full, borderWidth: 1, justifyContent: 'center', marginBottom: SPACING.sm},
+    shortContainer: {gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs},
+    circle: {alignItems: 'center', borderRadius: RADIUS.full, borderWidth: 1, justifyContent: 'center', marginBottom: SPACING.xs},
     text: {maxWidth: 330, textAlign: 'center'},
+    shortText: {maxWidth: 288},
     action: {marginTop: SPACING.md, minWidth: 160},
-    shortAction: {marginTop: 0},
+    shortAction: {marginTop: SPACING.xxs},
 });

@@ -2,9 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '#app/components/Icon.js';
 import {Text} from '#app/components/Text.js';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
+import {joinLastWords} from '#core/format/lineBreaks.js';
 
 /** Renders nothing without a `message`. */
 export function FieldError({message}) {
+    const isCompact = useIsCompact();
+
     if (message === undefined) {
         return null;
     }
@@ -12,8 +16,8 @@ export function FieldError({message}) {
     return (
         <View style={styles.error} testID="field-error">
             <Icon color="negative" icon={CircleAlert} size={15} />
-            <Text color="negative" style={styles.message} variant="detail">
-                {message}
+            <Text color="negative" style={styles.message} variant={isCompact ? 'caption' : 'detail'}>
+                {joinLastWords(message)}
             </Text>
         </View>
     );

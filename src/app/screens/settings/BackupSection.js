@@ -38,7 +38,7 @@ export function BackupSection() {
         <Section label="Backup">
             <ListCard>
                 <TaskRow
-                    description="Matches, quiz scores and starred heroes"
+                    description="Matches, scores and starred heroes"
                     icon={FileUp}
                     isBusy={runningTask === 'export'}
                     isSectionBusy={runningTask !== null}

@@ -56,7 +56,7 @@ export function OfflineSection() {
                     )}
                 </View>
                 <TaskRow
-                    description="Keeps your matches, scores and settings"
+                    description="Keeps your matches and settings"
                     icon={Trash}
                     isBusy={runningTask === 'clear'}
                     isSectionBusy={runningTask !== null}

@@ -10,6 +10,7 @@ import {Text} from '#app/components/Text.js';
 import {useRecordRetry} from '#app/hooks/useRecordRetry.js';
 import {deleteRecord} from '#app/store/records/recordThunks.js';
 import {SPACING} from '#app/theme/metrics.js';
+import {joinLastWords} from '#core/format/lineBreaks.js';
 import {describeRecordProblem} from '#core/records/recordProblems.js';
 
 /** Only an unreadable record can be deleted: a newer one is intact, and opens after an update. */
@@ -35,7 +36,7 @@ export function RecordProblemRow({definition, status}) {
         <View style={styles.row} testID={`record-problem-${definition.key}`}>
             <Icon color="negative" icon={FileLock} />
             <View style={styles.content}>
-                <Text variant="emphasis">{title}</Text>
+                <Text variant="emphasis">{joinLastWords(title)}</Text>
                 <Text color="textSecondary" variant="caption">
                     {message}
                 </Text>
