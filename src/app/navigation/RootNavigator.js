@@ -30,12 +30,13 @@ function renderScreenLayout({children, navigation, route}) {
     return <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>{children}</ErrorBoundary>;
 }
 
-export const RootNavigator = memo(function RootNavigator() {
+/** `onStackRouteChange` receives the name of the top stack route after each navigation. That name is `Tabs` for every tab. */
+export const RootNavigator = memo(function RootNavigator({onStackRouteChange}) {
     const {scheme, colors} = useTheme();
     const navigationTheme = useMemo(() => createNavigationTheme(scheme, colors), [colors, scheme]);
 
     return (
-        <NavigationContainer theme={navigationTheme}>
+        <NavigationContainer onStateChange={({routes, index}) => onStackRouteChange(routes[index].name)} theme={navigationTheme}>
             <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{headerShown: false}}>
                 <Stack.Screen component={TabNavigator} name="Tabs" />
                 {STACK_ROUTES.map(({name, component, options}) => (

@@ -1,21 +1,20 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {RADIUS, SCREEN_MARGIN, SPACING, TAB_BAR_HEIGHT} from '#app/theme/metrics.js';
+import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {joinLastWords} from '#core/format/lineBreaks.js';
 import {Button} from '../controls/Button.js';
 import {EntranceView} from '../EntranceView.js';
 import {Text} from '../Text.js';
 
-/** A message above the tab bar. Without an action, it lets touches through. */
-export function Toast({message, actionLabel, onAction}) {
+/** Without an action, a toast lets touches through. */
+export function Toast({message, actionLabel, onAction, bottomOffset}) {
     const {colors} = useTheme();
-    const insets = useSafeAreaInsets();
 
     return (
-        <View style={[styles.container, !actionLabel && styles.passive, {bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md}]} testID="toast">
+        <View style={[styles.container, !actionLabel && styles.passive, {marginBottom: bottomOffset + SPACING.md}]} testID="toast">
             <EntranceView initialScale={0.95} style={[styles.toast, {backgroundColor: colors.surfaceRaised, borderColor: colors.accent}]}>
                 <Text style={styles.message} variant="control">
-                    {message}
+                    {joinLastWords(message)}
                 </Text>
                 {actionLabel ? <Button isCompact label={actionLabel} onPress={onAction} variant="text" /> : null}
             </EntranceView>
@@ -24,7 +23,7 @@ export function Toast({message, actionLabel, onAction}) {
 }
 
 const styles = StyleSheet.create({
-    container: {left: SCREEN_MARGIN, position: 'absolute', right: SCREEN_MARGIN},
+    container: {marginHorizontal: SCREEN_MARGIN},
     passive: {pointerEvents: 'none'},
     toast: {
         alignItems: 'center',

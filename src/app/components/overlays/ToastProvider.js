@@ -1,6 +1,7 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {Toast} from './Toast.js';
+import {ToastLayer} from './ToastLayer.js';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -16,7 +17,8 @@ export function useToast() {
     return useContext(ToastContext);
 }
 
-export function ToastProvider({children}) {
+/** `bottomOffset` is the height that a toast leaves free for the controls at the bottom of the screen. */
+export function ToastProvider({bottomOffset, children}) {
     const [toast, setToast] = useState(null);
 
     useEffect(() => {
@@ -39,7 +41,11 @@ export function ToastProvider({children}) {
     return (
         <ToastContext value={setToast}>
             {children}
-            {toast && <Toast actionLabel={toast.actionLabel} key={toast.message} message={toast.message} onAction={runAction} />}
+            <ToastLayer>
+                {toast && (
+                    <Toast actionLabel={toast.actionLabel} bottomOffset={bottomOffset} key={toast.message} message={toast.message} onAction={runAction} />
+                )}
+            </ToastLayer>
         </ToastContext>
     );
 }
