@@ -5,8 +5,9 @@ import {Text} from '#app/components/Text.js';
 import {tintColor} from '#app/theme/colors.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 
-export function EmptySlot({lane, layout: {isNarrow, portraitSize, padding, minHeight}, testID}) {
+export function EmptySlot({lane, layout: {portraitSize, padding, minHeight, captionStyle}, testID}) {
     const {colors} = useTheme();
 
     return (
@@ -16,11 +17,11 @@ export function EmptySlot({lane, layout: {isNarrow, portraitSize, padding, minHe
             </View>
             <View style={styles.text}>
                 {lane !== null && (
-                    <Text color="textSecondary" variant={isNarrow ? 'caption' : 'sectionLabel'}>
+                    <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={captionStyle}>
                         {lane}
                     </Text>
                 )}
-                <Text color="textSecondary" variant="detail">
+                <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant="caption">
                     Not rolled yet
                 </Text>
             </View>

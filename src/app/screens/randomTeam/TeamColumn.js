@@ -1,35 +1,38 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '#app/components/Text.js';
-import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {LANES} from '#core/feed/enums.js';
+import {describeSlotConflict} from '#core/randomTeam/teamMessages.js';
 import {EmptySlot} from './EmptySlot.js';
-import {HeroSlot} from './HeroSlot.js';
-import {getSlotLayout} from './slotLayout.js';
+import {RolledSlot} from './RolledSlot.js';
 import {TEAM_HEADINGS} from './teamHeadings.js';
+import {useSlotLayout} from './useSlotLayout.js';
 
-export function TeamColumn({team, teamIndex, options, getConflict, onToggleLock, onOpenHero}) {
-    const layout = getSlotLayout(useWindowDimensions(), useIsCompact(), options.teamCount);
+/** Shows the team at `teamIndex` of `teams`. */
+export function TeamColumn({teams, teamIndex, options, onToggleLock, onOpenHero}) {
+    const layout = useSlotLayout(teams.length);
     const {label, color} = TEAM_HEADINGS[teamIndex];
 
     return (
         <View style={[styles.column, {gap: layout.gap}]} testID={`random-team-${teamIndex}`}>
-            <Text color={options.teamCount === 1 ? 'textSecondary' : color} role="heading" style={styles.heading} variant="sectionLabel">
+            <Text color={teams.length === 1 ? 'textSecondary' : color} role="heading" style={styles.heading} variant="sectionLabel">
                 {label}
             </Text>
-            {team.map((slot, slotIndex) => {
+            {teams[teamIndex].map(({hero, isLocked}, slotIndex) => {
                 const slotProps = {layout, lane: options.isOnePerLane ? LANES[slotIndex] : null, testID: `random-slot-${teamIndex}-${slotIndex}`};
 
-                return slot.hero === null ? (
+                return hero === null ? (
                     <EmptySlot key={slotIndex} {...slotProps} />
                 ) : (
-                    <HeroSlot
-                        conflict={getConflict(slotIndex)}
+                    <RolledSlot
+                        conflict={describeSlotConflict({teams, options}, teamIndex, slotIndex)}
+                        hero={hero}
+                        isLocked={isLocked}
                         key={slotIndex}
                         onOpenHero={onOpenHero}
-                        onToggleLock={() => onToggleLock(slotIndex)}
-                        slot={slot}
+                        onToggleLock={onToggleLock}
                         slotIndex={slotIndex}
+                        teamIndex={teamIndex}
                         {...slotProps}
                     />
                 );

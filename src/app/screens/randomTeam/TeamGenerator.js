@@ -1,5 +1,5 @@
 import Dices from 'lucide-react-native/icons/dices';
-import {useLayoutEffect} from 'react';
+import {useCallback, useDeferredValue, useLayoutEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '#app/components/controls/Button.js';
@@ -10,7 +10,6 @@ import {Notice} from '#app/components/Notice.js';
 import {selectRandomTeam, toggleLock} from '#app/store/randomTeam/randomTeamSlice.js';
 import {changeTeamOptions, fillOpenSlots, rerollTeams} from '#app/store/randomTeam/randomTeamThunks.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {describeSlotConflict} from '#core/randomTeam/teamMessages.js';
 import {resolveVisibleTeams} from '#core/randomTeam/teams.js';
 import {TeamColumn} from './TeamColumn.js';
 import {TEAM_HEADINGS} from './teamHeadings.js';
@@ -23,7 +22,11 @@ function describeTeam(team, teamIndex) {
 export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
     const dispatch = useDispatch();
     const {options, storedTeams, failureMessage} = useSelector(selectRandomTeam);
-    const teams = resolveVisibleTeams({options, storedTeams}, heroes);
+    const toggleSlotLock = useCallback((teamIndex, slotIndex) => dispatch(toggleLock({teamIndex, slotIndex})), [dispatch]);
+
+    // A new team count resizes every slot, so the slots follow in the background and the control responds first.
+    const displayedTeamCount = useDeferredValue(options.teamCount);
+    const displayedTeams = resolveVisibleTeams({options: {teamCount: displayedTeamCount}, storedTeams}, heroes);
 
     // A layout effect, so that the first frame already has a team.
     useLayoutEffect(() => {
@@ -31,6 +34,7 @@ export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
     }, [dispatch, heroes]);
 
     function rerollAndAnnounce() {
+        const teams = resolveVisibleTeams({options, storedTeams}, heroes);
         const newTeams = dispatch(rerollTeams({teams, heroes, options}));
 
         if (newTeams !== null) {
@@ -43,15 +47,14 @@ export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
             <ScrollContent contentContainerStyle={styles.content} refreshControl={<FeedRefreshControl onRefresh={onRefresh} />} testID="random-team-list">
                 <TeamOptionsForm onChange={(changes) => dispatch(changeTeamOptions(changes, heroes))} options={options} />
                 <View style={styles.teams}>
-                    {teams.map((team, teamIndex) => (
+                    {displayedTeams.map((team, teamIndex) => (
                         <TeamColumn
-                            getConflict={(slotIndex) => describeSlotConflict({teams, options}, teamIndex, slotIndex)}
                             key={teamIndex}
                             onOpenHero={onOpenHero}
-                            onToggleLock={(slotIndex) => dispatch(toggleLock({teamIndex, slotIndex}))}
+                            onToggleLock={toggleSlotLock}
                             options={options}
-                            team={team}
                             teamIndex={teamIndex}
+                            teams={displayedTeams}
                         />
                     ))}
                 </View>
@@ -65,6 +68,6 @@ export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
 }
 
 const styles = StyleSheet.create({
-    content: {gap: SPACING.sm, paddingBottom: SPACING.xs},
+    content: {gap: SPACING.sm, paddingBottom: 0},
     teams: {flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs},
 });

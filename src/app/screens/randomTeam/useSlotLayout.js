@@ -1,0 +1,53 @@
+import {useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {SPACING} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
+
+const BORDER_WIDTH = 1;
+const MIN_TEXT_MARGIN = 1;
+const MIN_REGULAR_WIDTH = 360;
+
+/** The largest slots of which five fit on the screen, by window height. */
+const SLOT_SIZES = [
+    {minWindowHeight: 780, portraitSize: 56, padding: 10, gap: SPACING.sm, nameStyle: TEXT_STYLES.title},
+    {minWindowHeight: 660, portraitSize: 44, padding: SPACING.sm, gap: 6, nameStyle: TEXT_STYLES.title},
+    {minWindowHeight: 0, portraitSize: 36, padding: 4, gap: SPACING.xs, nameStyle: TEXT_STYLES.number},
+];
+
+/** The text of a narrow slot. Its lines are tight, so that a name on two lines needs little height. */
+const NARROW_TEXT_STYLES = {
+    regular: {captionStyle: TEXT_STYLES.caption, nameStyle: {...TEXT_STYLES.number, lineHeight: 21}},
+    small: {captionStyle: {...TEXT_STYLES.caption, fontSize: 11, lineHeight: 13}, nameStyle: {...TEXT_STYLES.numberSmall, fontSize: 14, lineHeight: 15}},
+};
+
+function calculateSlotLayout({width, height, fontScale}, teamCount) {
+    const {portraitSize, padding, gap, nameStyle} = SLOT_SIZES.find(({minWindowHeight}) => height >= minWindowHeight);
+    const minHeight = portraitSize + 2 * (padding + BORDER_WIDTH);
+
+    if (teamCount === 1) {
+        return {isNarrow: false, portraitSize, padding, gap, minHeight, captionStyle: TEXT_STYLES.sectionLabel, nameStyle};
+    }
+
+    const textStyles = width < MIN_REGULAR_WIDTH ? NARROW_TEXT_STYLES.small : NARROW_TEXT_STYLES.regular;
+    const textHeight = (textStyles.captionStyle.lineHeight + 2 * textStyles.nameStyle.lineHeight) * Math.min(fontScale, MAX_COLUMN_FONT_SCALE);
+
+    return {
+        isNarrow: true,
+        portraitSize: Math.min(portraitSize, Math.floor(width / 8)),
+        padding: Math.min(padding, SPACING.sm),
+        gap,
+        minHeight: Math.max(minHeight, Math.ceil(textHeight) + 2 * (MIN_TEXT_MARGIN + BORDER_WIDTH)),
+        ...textStyles,
+    };
+}
+
+/**
+ * Two teams stand side by side, so their slots are narrow. Each narrow slot has room for a name on two lines, which keeps the columns aligned.
+ *
+ * @returns {{isNarrow: boolean, portraitSize: number, padding: number, gap: number, minHeight: number, captionStyle: object, nameStyle: object}}
+ */
+export function useSlotLayout(teamCount) {
+    const dimensions = useWindowDimensions();
+
+    return useMemo(() => calculateSlotLayout(dimensions, teamCount), [dimensions, teamCount]);
+}
