@@ -13,18 +13,12 @@ import {useFeed} from '#app/hooks/useFeed.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {indexHeroesById} from '#core/heroes/roster.js';
-import {CardSkeleton} from '../heroDetail/CardSkeleton.js';
 import {combineFeeds} from '../heroDetail/combineFeeds.js';
 import {HeroNotFound} from '../heroDetail/HeroNotFound.js';
 import {useHeroStatistics} from '../heroDetail/useHeroStatistics.js';
 import {ComparedHeroes} from './ComparedHeroes.js';
+import {CompareSkeleton} from './CompareSkeleton.js';
 import {ComparisonSections} from './ComparisonSections.js';
-
-const SKELETON = (
-    <ScrollContent scrollEnabled={false}>
-        <CardSkeleton cardCount={3} height={240} />
-    </ScrollContent>
-);
 
 /** `otherHeroId` is undefined until the player has chosen the second hero. */
 export function CompareScreen({heroId, otherHeroId, onChooseHero, onSwap, onBack}) {
@@ -69,7 +63,7 @@ export function CompareScreen({heroId, otherHeroId, onChooseHero, onSwap, onBack
                 {hero && otherHero && <Button icon={ArrowLeftRight} isCompact label="Swap" onPress={onSwap} variant="text" />}
             </StackHeader>
             <LastUpdatedBanner feed={feed} />
-            <FeedContent feed={feed} skeleton={SKELETON}>
+            <FeedContent feed={feed} skeleton={<CompareSkeleton />}>
                 {renderComparison}
             </FeedContent>
         </Screen>

@@ -11,6 +11,7 @@ import {compareAttributes, compareRates} from '#core/heroDetail/comparison.js';
 import {buildMetaRows} from '#core/meta/metaRows.js';
 import {MatchupSection} from '../heroDetail/overview/MatchupSection.js';
 import {SectionFeedContent} from '../heroDetail/SectionFeedContent.js';
+import {RowCardSkeleton} from '../heroDetail/skeletons/RowCardSkeleton.js';
 import {ComparisonTable} from './ComparisonTable.js';
 import {HERO_COLORS} from './heroColors.js';
 import {PairScoreRow} from './PairScoreRow.js';
@@ -60,7 +61,7 @@ export function ComparisonSections({heroes, statistics}) {
                 {renderPairScores}
             </MatchupSection>
             <Section accessory={<Caption>{statsFilterLabel}</Caption>} label="Rates">
-                <SectionFeedContent feed={statsFeed} skeletonHeight={170}>
+                <SectionFeedContent feed={statsFeed} skeleton={<RowCardSkeleton />}>
                     {renderRates}
                 </SectionFeedContent>
             </Section>

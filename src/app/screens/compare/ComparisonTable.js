@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {ListCard} from '#app/components/layout/ListCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Meter} from '#app/components/Meter.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {NoticeCard} from '../heroDetail/NoticeCard.js';
 import {HERO_COLORS} from './heroColors.js';
 
 function renderValue({text, isLower}, color, style) {
@@ -19,7 +19,7 @@ export function ComparisonTable({rows, emptyIcon, emptyMessage}) {
     const [firstColor, secondColor] = HERO_COLORS;
 
     if (rows.length === 0) {
-        return <NoticeCard icon={emptyIcon} message={emptyMessage} />;
+        return <MessageCard icon={emptyIcon} message={emptyMessage} />;
     }
 
     return (

@@ -1,21 +1,60 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card} from '#app/components/layout/Card.js';
 import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
+import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
 import {TabHeader} from '#app/components/layout/TabHeader.js';
-import {RADIUS, ROW_HEIGHT, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {RADIUS, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {TEAM_SIZE} from '#core/feed/enums.js';
+import {calculateSlotSize} from './board/HeroSlot.js';
 
-const ROW_COUNT = 4;
+const SUGGESTION_COUNT = 3;
 
+/** The filters, the board, the best picks and the first suggestions. */
 export function DraftSkeleton() {
+    const slotSize = calculateSlotSize((useWindowDimensions().width - 2 * (SCREEN_MARGIN + SPACING.sm)) / TEAM_SIZE);
+    const label = <SkeletonBlock height={10} width={56} />;
+    const team = (
+        <View style={styles.spreadRow}>
+            <SkeletonBlocks count={TEAM_SIZE} height={slotSize} radius={RADIUS.control} width={slotSize} />
+        </View>
+    );
+
     return (
         <>
             <TabHeader title="Draft" />
             <Skeleton style={styles.skeleton}>
-                <SkeletonBlock height={36} radius={RADIUS.control} width="85%" />
-                <SkeletonBlock height={240} radius={RADIUS.card} />
-                <SkeletonBlock height={88} radius={RADIUS.card} />
-                {Array.from({length: ROW_COUNT}, (_, rowIndex) => (
-                    <SkeletonBlock height={ROW_HEIGHT} key={rowIndex} radius={RADIUS.control} />
+                <View style={styles.row}>
+                    <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="28%" />
+                </View>
+                <Card style={styles.card}>
+                    {label}
+                    {team}
+                    {label}
+                    {team}
+                    <View style={styles.bans}>
+                        {label}
+                        <SkeletonBlock height={20} radius={RADIUS.full} width={20} />
+                    </View>
+                </Card>
+                <Card style={styles.card}>
+                    <SkeletonBlock height={10} width={104} />
+                    <View style={styles.spreadRow}>
+                        <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="30%" />
+                    </View>
+                </Card>
+                <View style={styles.tabs}>
+                    <SkeletonBlocks count={2} height={14} radius={RADIUS.control} width={72} />
+                </View>
+                {Array.from({length: SUGGESTION_COUNT}, (_, rowIndex) => (
+                    <View key={rowIndex} style={styles.suggestion}>
+                        <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={ROW_PORTRAIT_SIZE} />
+                        <View style={styles.text}>
+                            <SkeletonBlock height={14} width="45%" />
+                            <SkeletonBlock height={10} width="70%" />
+                        </View>
+                        <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={56} />
+                    </View>
                 ))}
             </Skeleton>
         </>
@@ -24,4 +63,11 @@ export function DraftSkeleton() {
 
 const styles = StyleSheet.create({
     skeleton: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs},
+    row: {flexDirection: 'row', gap: SPACING.sm},
+    spreadRow: {flexDirection: 'row', justifyContent: 'space-between'},
+    card: {gap: SPACING.md},
+    bans: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
+    tabs: {flexDirection: 'row', gap: SPACING.xl, paddingVertical: SPACING.md},
+    suggestion: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs},
+    text: {flex: 1, gap: SPACING.sm},
 });

@@ -6,7 +6,7 @@ import {isSideFull} from '#core/draft/lineup.js';
 import {LANES} from '#core/feed/enums.js';
 import {BEST_PICK_EXPLANATION, describeMissingPicks} from '../draft/bestPick/bestPickText.js';
 import {useLineupEditor} from '../draft/useLineupEditor.js';
-import {MatchupSection} from './MatchupSection.js';
+import {MatchupGridSection} from './MatchupGridSection.js';
 import {PickSection} from './PickSection.js';
 import {TeamAverages} from './TeamAverages.js';
 import {TeamProfile} from './TeamProfile.js';
@@ -27,7 +27,7 @@ export function AnalysisContent({input, filterName, onOpenHero, onRefresh}) {
     return (
         <ScrollContent refreshControl={<FeedRefreshControl onRefresh={onRefresh} />} testID="analysis-list">
             {hasPicks && <TeamAverages filterName={filterName} summaries={summaries} />}
-            <MatchupSection filterName={filterName} matrix={matrix} teams={teams} />
+            <MatchupGridSection filterName={filterName} matrix={matrix} teams={teams} />
             {hasPicks && <TeamProfile allyScores={summaries.ally.abilityScores} enemyScores={summaries.enemy.abilityScores} />}
             <PickSection
                 emptyMessage={describeMissingPicks(bestPicks, teams, 'ally')}

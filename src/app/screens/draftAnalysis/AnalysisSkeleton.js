@@ -1,18 +1,44 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '#app/components/layout/Card.js';
 import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
-import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
+import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 
+const AVERAGE_COUNT = 4;
+const GRID_CELL_COUNT = 24;
+const PROFILE_ROW_COUNT = 4;
+
+/** The team averages, the matchup grid and the team profile. */
 export function AnalysisSkeleton() {
+    const label = (
+        <View style={styles.label}>
+            <SkeletonBlock height={10} width={96} />
+        </View>
+    );
+
     return (
         <Skeleton style={styles.skeleton}>
-            <SkeletonBlock height={96} radius={RADIUS.card} />
-            <SkeletonBlock height={260} radius={RADIUS.card} />
-            <SkeletonBlock height={140} radius={RADIUS.card} />
+            {label}
+            <Card style={styles.averages}>
+                <SkeletonBlocks count={AVERAGE_COUNT} height={36} width="16%" />
+            </Card>
+            {label}
+            <Card style={styles.grid}>
+                <SkeletonBlocks count={GRID_CELL_COUNT} height={36} width="15.5%" />
+            </Card>
+            {label}
+            <Card style={styles.profile}>
+                <SkeletonBlocks count={PROFILE_ROW_COUNT} height={8} />
+            </Card>
         </Skeleton>
     );
 }
 
 const styles = StyleSheet.create({
-    skeleton: {gap: SPACING.xl, padding: SCREEN_MARGIN},
+    skeleton: {gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN},
+    label: {marginTop: SPACING.sm},
+    averages: {flexDirection: 'row', justifyContent: 'space-around', paddingVertical: SPACING.xl},
+    grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.xs},
+    profile: {gap: SPACING.lg, paddingVertical: SPACING.lg},
 });

@@ -16,7 +16,11 @@ export function PickRow({pick, side, onAdd, onOpenHero}) {
         <View style={styles.row} testID={`analysis-${side}-${hero.id}`}>
             <CandidateRow
                 description={formatSuggestionScore(score)}
-                figure={<SuggestionScore score={score} />}
+                figure={
+                    <View style={styles.score}>
+                        <SuggestionScore score={score} />
+                    </View>
+                }
                 hero={hero}
                 onAdd={onAdd}
                 onOpenHero={onOpenHero}
@@ -38,6 +42,7 @@ export function PickRow({pick, side, onAdd, onOpenHero}) {
 
 const styles = StyleSheet.create({
     row: {paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md},
+    score: {marginLeft: SPACING.xs},
     terms: {columnGap: SPACING.md, flexDirection: 'row', flexWrap: 'wrap', marginTop: -SPACING.xs},
     term: {fontSize: 14, lineHeight: 16},
 });

@@ -1,8 +1,9 @@
+import Users from 'lucide-react-native/icons/users';
 import {ListCard} from '#app/components/layout/ListCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
 import {useDoubleTapGuard} from '../draft/useDoubleTapGuard.js';
-import {MessageCard} from './MessageCard.js';
 import {PickRow} from './PickRow.js';
 
 /** A ranked list of BestPick objects that can be added to `side`, or `emptyMessage` when that is not null. */
@@ -18,7 +19,7 @@ export function PickSection({label, infoTitle, explanation, picks, emptyMessage,
                     ))}
                 </ListCard>
             ) : (
-                <MessageCard message={emptyMessage} />
+                <MessageCard icon={Users} message={emptyMessage} />
             )}
         </Section>
     );

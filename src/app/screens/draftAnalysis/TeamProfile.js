@@ -4,6 +4,7 @@ import {Section} from '#app/components/layout/Section.js';
 import {Meter} from '#app/components/Meter.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {SIDE_LABELS} from '#core/draft/draftLabels.js';
 import {ABILITY_KEYS} from '#core/feed/enums.js';
 import {ABILITY_LABELS} from '#core/format/labels.js';
@@ -33,7 +34,7 @@ export function TeamProfile({allyScores, enemyScores}) {
                             {allyScores[key] ?? MISSING_VALUE}
                         </Text>
                         <Meter color="ally" fraction={(allyScores[key] ?? 0) / 100} isReversed style={styles.meter} />
-                        <Text color="textSecondary" style={styles.label} variant="caption">
+                        <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.label} variant="caption">
                             {ABILITY_LABELS[key]}
                         </Text>
                         <Meter color="enemy" fraction={(enemyScores[key] ?? 0) / 100} style={styles.meter} />

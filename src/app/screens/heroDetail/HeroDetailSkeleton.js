@@ -1,9 +1,16 @@
 import {StyleSheet, View} from 'react-native';
+import {Card} from '#app/components/layout/Card.js';
+import {Divider} from '#app/components/layout/Divider.js';
 import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
+import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {RATE_KEYS} from '#core/feed/enums.js';
 import {PORTRAIT_SIZE} from './header/HeroHeader.js';
+import {RadarPlaceholder} from './skeletons/RadarPlaceholder.js';
+
+const ATTRIBUTE_COUNT = 5;
+const TAB_WIDTHS = ['17%', '11%', '12%', '13%', '9%', '16%'];
 
 export function HeroDetailSkeleton() {
     return (
@@ -18,12 +25,22 @@ export function HeroDetailSkeleton() {
             </View>
             <View style={styles.rates}>
                 {RATE_KEYS.map((rateKey) => (
-                    <SkeletonBlock height={44} key={rateKey} width={64} />
+                    <View key={rateKey} style={styles.rate}>
+                        <SkeletonBlock height={24} width={60} />
+                        <SkeletonBlock height={10} width={48} />
+                    </View>
                 ))}
             </View>
-            <SkeletonBlock height={24} />
-            <SkeletonBlock height={250} radius={RADIUS.card} />
-            <SkeletonBlock height={250} radius={RADIUS.card} />
+            <View style={styles.tabs}>
+                {TAB_WIDTHS.map((width) => (
+                    <SkeletonBlock height={14} key={width} width={width} />
+                ))}
+            </View>
+            <Divider style={styles.divider} />
+            <RadarPlaceholder />
+            <Card style={styles.attributes}>
+                <SkeletonBlocks count={ATTRIBUTE_COUNT} height={14} />
+            </Card>
         </Skeleton>
     );
 }
@@ -32,5 +49,9 @@ const styles = StyleSheet.create({
     skeleton: {gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN},
     identity: {alignItems: 'center', flexDirection: 'row', gap: SPACING.lg},
     text: {flex: 1, gap: SPACING.sm},
-    rates: {flexDirection: 'row', justifyContent: 'space-around'},
+    rates: {flexDirection: 'row'},
+    rate: {alignItems: 'center', flex: 1, gap: SPACING.sm},
+    tabs: {flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xl},
+    attributes: {gap: SPACING.xl, padding: SPACING.lg},
+    divider: {marginHorizontal: -SCREEN_MARGIN},
 });

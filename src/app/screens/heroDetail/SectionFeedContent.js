@@ -1,19 +1,18 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {Button} from '#app/components/controls/Button.js';
-import {CardSkeleton} from './CardSkeleton.js';
-import {NoticeCard} from './NoticeCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 
-/** Renders `children(feed.bodies)`, or the loading or unavailable state of `feed` at the size of one section. */
-export function SectionFeedContent({feed, skeletonHeight, children}) {
+/** Renders `children(feed.bodies)`, `skeleton` while `feed` loads, or its unavailable state at the size of one section. */
+export function SectionFeedContent({feed, skeleton, children}) {
     if (feed.status === 'loading') {
-        return <CardSkeleton height={skeletonHeight} />;
+        return skeleton;
     }
 
     if (feed.status === 'unavailable') {
         return (
-            <NoticeCard icon={WifiOff} message="Not downloaded yet. Connect to load it.">
+            <MessageCard icon={WifiOff} message="Not downloaded yet. Connect to load it.">
                 <Button isBusy={feed.isRequesting} isCompact label="Retry" onPress={feed.refreshAll} variant="text" />
-            </NoticeCard>
+            </MessageCard>
         );
     }
 

@@ -2,7 +2,7 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {listHeroBuilds} from '#core/heroDetail/heroContent.js';
-import {CardSkeleton} from '../CardSkeleton.js';
+import {BuildSkeleton} from '../skeletons/BuildSkeleton.js';
 import {BuildCard} from './BuildCard.js';
 
 export function BuildsTab({hero, items, feed}) {
@@ -17,7 +17,7 @@ export function BuildsTab({hero, items, feed}) {
     }
 
     return (
-        <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={2} height={196} />}>
+        <FeedContent feed={feed} skeleton={<BuildSkeleton />}>
             {renderBuilds}
         </FeedContent>
     );

@@ -2,11 +2,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {NewsRow} from '#app/screens/news/NewsRow.js';
 import {listHeroGuides, listHeroNews} from '#core/heroDetail/heroContent.js';
-import {CardSkeleton} from '../CardSkeleton.js';
-import {NoticeCard} from '../NoticeCard.js';
+import {RowCardSkeleton} from '../skeletons/RowCardSkeleton.js';
 import {GuideRow} from './GuideRow.js';
 
 /** `posts` is null until the news has loaded. */
@@ -24,7 +24,7 @@ export function GuidesTab({hero, feed, posts, onOpenGuide, onOpenPost}) {
             <>
                 <Section label="Articles and videos">
                     {heroGuides.length === 0 ? (
-                        <NoticeCard icon={BookOpen} message={emptyMessage} />
+                        <MessageCard icon={BookOpen} message={emptyMessage} />
                     ) : (
                         <ListCard>
                             {heroGuides.map((guide) => (
@@ -47,7 +47,7 @@ export function GuidesTab({hero, feed, posts, onOpenGuide, onOpenPost}) {
     }
 
     return (
-        <FeedContent feed={feed} skeleton={<CardSkeleton cardCount={3} height={80} />}>
+        <FeedContent feed={feed} skeleton={<RowCardSkeleton pictureSize={56} />}>
             {renderGuides}
         </FeedContent>
     );

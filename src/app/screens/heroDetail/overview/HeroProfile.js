@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {RadarChart} from '#app/components/charts/RadarChart.js';
 import {Card} from '#app/components/layout/Card.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {formatNumber} from '#core/format/numbers.js';
-import {NoticeCard} from '../NoticeCard.js';
 
 /** The ability chart and the attributes table. */
 export const HeroProfile = memo(function HeroProfile({hero}) {
@@ -21,7 +21,7 @@ export const HeroProfile = memo(function HeroProfile({hero}) {
             </Section>
             <Section label="Attributes">
                 {hero.attributes.length === 0 ? (
-                    <NoticeCard icon={List} message={`No attributes are published for ${hero.name} yet.`} />
+                    <MessageCard icon={List} message={`No attributes are published for ${hero.name} yet.`} />
                 ) : (
                     <ListCard>
                         {hero.attributes.map(({key, value}) => (

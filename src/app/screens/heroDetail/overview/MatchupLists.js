@@ -6,10 +6,10 @@ import {StyleSheet, View} from 'react-native';
 import {Caption} from '#app/components/Caption.js';
 import {Icon} from '#app/components/Icon.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {listHeroMatchups} from '#core/heroDetail/heroMatchups.js';
-import {NoticeCard} from '../NoticeCard.js';
 import {MatchupRow} from './MatchupRow.js';
 
 const LISTS = [
@@ -22,7 +22,7 @@ export const MatchupLists = memo(function MatchupLists({hero, heroes, matrix, fi
     const matchups = listHeroMatchups(matrix, heroes, hero.id);
 
     if (LISTS.every(({key}) => matchups[key].length === 0)) {
-        return <NoticeCard icon={Swords} message={`No matchups for ${hero.name} in ${filterLabel} yet.`} />;
+        return <MessageCard icon={Swords} message={`No matchups for ${hero.name} in ${filterLabel} yet.`} />;
     }
 
     return LISTS.map(({key, title, icon, color}) => (

@@ -2,8 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {Caption} from '#app/components/Caption.js';
 import {Section} from '#app/components/layout/Section.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
-import {SPACING} from '#app/theme/metrics.js';
+import {COMPACT_ROW_PORTRAIT_SIZE, SPACING} from '#app/theme/metrics.js';
 import {SectionFeedContent} from '../SectionFeedContent.js';
+import {RowCardSkeleton} from '../skeletons/RowCardSkeleton.js';
 
 const EXPLANATION =
     'A score is how many points a hero’s win rate moves against an enemy or beside an ally: +2.0 turns 50% into 52%. ' +
@@ -22,7 +23,7 @@ export function MatchupSection({label, feed, filterLabel, children}) {
 
     return (
         <Section accessory={accessory} label={label} testID="matchup-section">
-            <SectionFeedContent feed={feed} skeletonHeight={160}>
+            <SectionFeedContent feed={feed} skeleton={<RowCardSkeleton pictureSize={COMPACT_ROW_PORTRAIT_SIZE} />}>
                 {() => children(matrix)}
             </SectionFeedContent>
             {matrix?.heroIds.length > 0 && !matrix.hasMatchCounts && <Caption>The sample size of these scores is unknown.</Caption>}

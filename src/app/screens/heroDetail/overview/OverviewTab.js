@@ -2,6 +2,7 @@ import {Caption} from '#app/components/Caption.js';
 import {DeferredContent} from '#app/components/DeferredContent.js';
 import {Section} from '#app/components/layout/Section.js';
 import {SectionFeedContent} from '../SectionFeedContent.js';
+import {TrendSkeleton} from '../skeletons/TrendSkeleton.js';
 import {HeroProfile} from './HeroProfile.js';
 import {MatchupLists} from './MatchupLists.js';
 import {MatchupSection} from './MatchupSection.js';
@@ -16,7 +17,7 @@ export function OverviewTab({hero, heroes, statistics, trendsFeed, onOpenHero}) 
             <HeroProfile hero={hero} />
             <DeferredContent placeholder={null}>
                 <Section accessory={<Caption>{statsFilterLabel}</Caption>} label="Trend" testID="trend-section">
-                    <SectionFeedContent feed={trendsFeed} skeletonHeight={260}>
+                    <SectionFeedContent feed={trendsFeed} skeleton={<TrendSkeleton />}>
                         {({trends}) => <RateHistoryCard hero={hero} trends={trends} />}
                     </SectionFeedContent>
                 </Section>

@@ -5,6 +5,7 @@ import {RateChart} from '#app/components/charts/RateChart.js';
 import {RATE_OPTIONS} from '#app/components/controls/options.js';
 import {SegmentedControl} from '#app/components/controls/SegmentedControl.js';
 import {Card} from '#app/components/layout/Card.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {getScoreColor} from '#app/theme/valueColors.js';
@@ -12,7 +13,6 @@ import {formatCalendarDate} from '#core/format/dates.js';
 import {RATE_LABELS} from '#core/format/labels.js';
 import {formatRate, formatTrend, getDisplayedSign} from '#core/format/numbers.js';
 import {buildRateHistory} from '#core/heroDetail/rateHistory.js';
-import {NoticeCard} from '../NoticeCard.js';
 
 function describeChange({change, firstPoint}) {
     if (change === null) {
@@ -28,7 +28,7 @@ export const RateHistoryCard = memo(function RateHistoryCard({hero, trends}) {
     const label = `${RATE_LABELS[rateKey]} rate`;
 
     if (!trends.heroIds.includes(hero.id)) {
-        return <NoticeCard icon={ChartLine} message={`No rates for ${hero.name} in this rank and region yet. Try another on the Meta tab.`} />;
+        return <MessageCard icon={ChartLine} message={`No rates for ${hero.name} in this rank and region yet. Try another on the Meta tab.`} />;
     }
 
     return (

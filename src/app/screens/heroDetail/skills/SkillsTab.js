@@ -2,9 +2,9 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {listHeroCombos, listHeroSkills} from '#core/heroDetail/heroContent.js';
-import {NoticeCard} from '../NoticeCard.js';
 import {ComboCard} from './ComboCard.js';
 import {SkillRow} from './SkillRow.js';
 
@@ -29,7 +29,7 @@ export function SkillsTab({hero, feed}) {
                 </Section>
             )}
             <Section label="Combos">
-                {combos.length === 0 && <NoticeCard icon={ListOrdered} message={`No combos are published for ${hero.name} yet.`} />}
+                {combos.length === 0 && <MessageCard icon={ListOrdered} message={`No combos are published for ${hero.name} yet.`} />}
                 {combos.map((combo) => (
                     <ComboCard combo={combo} key={combo.id} />
                 ))}

@@ -1,7 +1,9 @@
+import Swords from 'lucide-react-native/icons/swords';
 import {StyleSheet, View} from 'react-native';
 import {Caption} from '#app/components/Caption.js';
 import {HeroPortrait} from '#app/components/heroes/HeroPortrait.js';
 import {Card} from '#app/components/layout/Card.js';
+import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SPACING} from '#app/theme/metrics.js';
@@ -9,10 +11,9 @@ import {buildMatchupRows} from '#core/draft/analysis.js';
 import {getSampleCaption} from '#core/draft/draftLabels.js';
 import {isMatrixEmpty} from '#core/draft/pairScores.js';
 import {MatchupCell} from './MatchupCell.js';
-import {MessageCard} from './MessageCard.js';
 
 /** The counter score of each ally (a row) against each enemy (a column). */
-export function MatchupSection({matrix, teams, filterName}) {
+export function MatchupGridSection({matrix, teams, filterName}) {
     const portraitSize = useIsCompact() ? 32 : 40;
 
     if (isMatrixEmpty(matrix) || teams.ally.length === 0 || teams.enemy.length === 0) {
@@ -22,7 +23,7 @@ export function MatchupSection({matrix, teams, filterName}) {
 
         return (
             <Section label="Matchups">
-                <MessageCard message={message} />
+                <MessageCard icon={Swords} message={message} />
             </Section>
         );
     }

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {Icon} from '#app/components/Icon.js';
-import {Card} from '#app/components/layout/Card.js';
-import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
+import {Icon} from '../Icon.js';
+import {Text} from '../Text.js';
+import {Card} from './Card.js';
 
 /** Says why one section has no content. `children` appear at the right. */
-export function NoticeCard({icon, message, children}) {
+export function MessageCard({icon, message, children}) {
     return (
         <Card style={styles.card}>
             <Icon color="textSecondary" icon={icon} />
