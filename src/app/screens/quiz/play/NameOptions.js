@@ -28,7 +28,7 @@ export function NameOptions({mode, question, response, onAnswer}) {
                         status={status}
                         style={[styles.option, {minHeight}, isGrid && styles.gridOption, hasPortraits && styles.optionWithPortrait]}>
                         {hasPortraits && <HeroPortrait hero={hero} key={hero.id} size={minHeight - 2 * SPACING.sm} />}
-                        <OptionLabel name={hero.name} status={status} variant={isGrid ? 'number' : 'emphasis'} />
+                        <OptionLabel isNarrow={isGrid} name={hero.name} status={status} />
                     </OptionButton>
                 );
             })}

@@ -35,7 +35,7 @@ export function PortraitOptions({question, response, onAnswer}) {
                 />
                 {status !== 'open' && (
                     <View style={[styles.caption, {backgroundColor: colors.surface}]}>
-                        <OptionLabel name={hero.name} status={status} variant="number" />
+                        <OptionLabel isNarrow name={hero.name} status={status} />
                     </View>
                 )}
             </OptionButton>

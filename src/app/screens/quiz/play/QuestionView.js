@@ -3,6 +3,7 @@ import {ScrollContent} from '#app/components/layout/ScrollContent.js';
 import {Text} from '#app/components/Text.js';
 import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {SPACING} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE, MAX_FONT_SCALE} from '#app/theme/typography.js';
 import {MODE_TEXTS, OUTCOME_LABELS} from '#core/quiz/quizLabels.js';
 import {Clue} from './Clue.js';
 import {NameOptions} from './NameOptions.js';
@@ -26,6 +27,7 @@ export function QuestionView({mode, question, questionIndex, response, onAnswer}
             <View style={styles.row}>
                 <Text
                     color={response === null ? 'textPrimary' : OUTCOME_MARKS[response.outcome].color}
+                    maxFontSizeMultiplier={isShortWindow ? MAX_COLUMN_FONT_SCALE : MAX_FONT_SCALE}
                     style={isShortWindow ? styles.leadingPrompt : styles.centeredPrompt}
                     testID="quiz-prompt"
                     variant="title">

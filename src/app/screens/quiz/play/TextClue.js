@@ -33,6 +33,9 @@ const POSITION_ARTWORK = {
 };
 const NAME_ARTWORK = {icon: UserRoundSearch, color: 'ally'};
 
+/** The longest clue that fits on one line of a small phone in the large type. */
+const MAX_LARGE_CLUE_LENGTH = 14;
+
 /** `clue` is a hero's name, a role or a lane, according to `mode`. */
 export function TextClue({mode, clue}) {
     const iconSize = useIsShortWindow() ? 44 : 80;
@@ -42,7 +45,7 @@ export function TextClue({mode, clue}) {
         <EntranceView initialScale={0.95} style={styles.fill}>
             <Card isPadded={false} style={[styles.fill, styles.card]} testID="quiz-clue">
                 <IconArtwork iconSize={iconSize} style={styles.fill} {...artwork} />
-                <Text adjustsFontSizeToFit numberOfLines={1} style={styles.label} variant="tabTitle">
+                <Text style={styles.label} variant={clue.length > MAX_LARGE_CLUE_LENGTH ? 'headline' : 'tabTitle'}>
                     {clue}
                 </Text>
             </Card>
@@ -53,5 +56,5 @@ export function TextClue({mode, clue}) {
 const styles = StyleSheet.create({
     fill: {flexGrow: 1},
     card: {borderRadius: RADIUS.sheet},
-    label: {padding: SPACING.sm, textAlign: 'center'},
+    label: {padding: SPACING.sm, textAlign: 'center', textTransform: 'uppercase'},
 });
