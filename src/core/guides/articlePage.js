@@ -37,7 +37,7 @@ export function buildArticlePage({guide, dataUrlByPath, resolveUrl, appearance})
     const header = `<div class="details">${escapeHtml(formatGuideDetails(guide))}</div><h1>${escapeHtml(guide.title)}</h1>`;
 
     return buildHtmlPage({
-        directives: [`img-src data: ${resolveUrl('/media/')}`],
+        directives: ['font-src data:', `img-src data: ${resolveUrl('/media/')}`],
         css: buildArticleCss(appearance),
         body: header + sanitizeArticleBody(guide.body ?? '', renderImage),
     });

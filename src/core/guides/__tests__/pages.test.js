@@ -24,8 +24,8 @@ function getPolicy(html) {
 }
 
 describe('an article page', () => {
-    test('may load only embedded images and the feed’s media', () => {
-        expect(getPolicy(buildArticle())).toBe(`${BASE_POLICY}; img-src data: https://feed.test/media/`);
+    test('may load only embedded fonts and images, and the feed’s media', () => {
+        expect(getPolicy(buildArticle())).toBe(`${BASE_POLICY}; font-src data:; img-src data: https://feed.test/media/`);
     });
 
     test('shows markup in the title as text', () => {
