@@ -1,4 +1,5 @@
 import {TOUR_ENTRIES} from '#test/support/routeTour.js';
+import {openFromMore} from './support/controls.js';
 import {findLayoutProblems} from './support/findLayoutProblems.js';
 import {expect, test} from './support/fixtures.js';
 import {mockFeedBody} from './support/heroDetail.js';
@@ -8,6 +9,8 @@ const VIEWPORTS = [
     {width: 320, height: 568},
     {width: 360, height: 800},
     {width: 430, height: 932},
+    // A 390×844 phone with everything enlarged to 130%. It stands in for the font scale, which react-native-web fixes at 100%.
+    {width: 300, height: 649},
 ];
 
 /** With two letters appended, these are as long as the sample's longest name and its widest single word. */
@@ -51,6 +54,22 @@ for (const entry of TOUR_ENTRIES) {
         }
     });
 }
+
+test('the slots of two random teams stay aligned when only some names wrap', async ({app, page}) => {
+    const assignMixedNames = (roster) => ({
+        ...roster,
+        heroes: roster.heroes.slice(0, 10).map((hero, index) => (index < 3 ? {...hero, name: `${hero.name} and Bramble`} : hero)),
+    });
+    await mockFeedBody(page, '**/heroes', assignMixedNames);
+    await app.launch();
+    await openFromMore(page, 'RandomTeam');
+
+    await page.getByRole('radio', {name: 'Two teams'}).click();
+
+    await expect(page.getByTestId('random-hero-name')).toHaveCount(10);
+    const slotHeights = await page.getByTestId(/^random-slot-/).evaluateAll((slots) => slots.map((slot) => slot.offsetHeight));
+    expect(new Set(slotHeights).size).toBe(1);
+});
 
 for (const [html, expectedProblem] of [
     ['<button style="width: 44px; height: 43px">Go</button>', 'The control "Go" measures 44×43'],

@@ -122,6 +122,21 @@ test('draft while loading', async ({app, page, captureScreen}) => {
     await captureScreen('draft-loading');
 });
 
+test('draft analysis while loading', async ({app, page, captureScreen}) => {
+    await page.route(/\/matchups/, () => {});
+    await openDraft({app, page}, EARLY_DRAFT);
+    await page.getByRole('button', {name: 'Analysis'}).click();
+    await captureScreen('draft-analysis-loading');
+});
+
+test('picker with a toast', async ({app, page, captureScreen}) => {
+    await openDraft({app, page}, LATE_DRAFT);
+    await page.getByTestId('draft-bans').click();
+    await page.getByTestId('hero-tile-aldric').click();
+    await expect(page.getByTestId('toast')).toBeVisible();
+    await captureScreen('draft-picker-toast');
+});
+
 test('draft without a cache', async ({app, page, captureScreen}) => {
     await app.goOffline();
     await openDraft({app, page});

@@ -1,3 +1,4 @@
+import {openFromMore} from '../browser/support/controls.js';
 import {mockFeedBody, openGuide, openHero, selectSecondHero, selectSubTab, unpublishContent} from '../browser/support/heroDetail.js';
 import {getWebViewLaunchOptions} from '../browser/support/webViewLaunchOptions.js';
 import {createHero, createSkill} from '../support/factories.js';
@@ -95,11 +96,37 @@ test('hero detail offline, with the longest text, broken images and gaps in the 
 });
 
 test('hero detail while loading', async ({app, page, captureScreen}) => {
-    await page.route(/\/(builds|meta|trends|matchups)/, () => {});
+    await page.route(/\/(builds|guides|meta|trends|matchups)/, () => {});
     await app.launch();
     await openHero(page, KORVATH);
     await selectSubTab(page, 'Builds');
     await captureScreen('heroDetail-loading');
+    await selectSubTab(page, 'Guides');
+    await captureScreen('heroDetail-loading-guides');
+    await selectSubTab(page, 'Overview');
+    await scrollToTop(page.getByTestId('trend-section'));
+    await captureScreen('heroDetail-loading-sections');
+});
+
+test('hero detail without a roster', async ({app, page, captureScreen}) => {
+    await app.launch();
+    await app.waitForPrefetch();
+    await openFromMore(page, 'Settings');
+    // The roster stays in memory until "Clear cache" finishes, and writes report their completion only on the `complete-writes` event.
+    await page.evaluate(() => {
+        Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {set: (listener) => window.addEventListener('complete-writes', listener)});
+    });
+    await page.getByTestId('clear-cache-button').click();
+    await page.getByTestId('confirm-button').click();
+    await page.getByRole('button', {name: 'Back', exact: true}).click();
+    await openHero(page, KORVATH);
+    await app.setFaultMode('timeout');
+    await page.evaluate(() => window.dispatchEvent(new Event('complete-writes')));
+    await expect(page.getByTestId('hero-header')).toBeHidden();
+    await expect(page.getByTestId('toast')).toBeHidden();
+    await captureScreen('heroDetail-no-roster-loading');
+    await expect(page.getByTestId('hero-detail-screen').getByText('Connect once to load data')).toBeVisible();
+    await captureScreen('heroDetail-no-roster-connect-once');
 });
 
 test('a hero and a guide that no longer exist', async ({app, page, captureScreen}) => {

@@ -76,6 +76,15 @@ test('log match form', async ({app, page, captureScreen}) => {
     await captureScreen('matchLog-form-discard-dialog');
 });
 
+test('match log with a toast', async ({app, page, captureScreen}) => {
+    await app.setAdResult('fail');
+    await openMyHeroStats(app, page);
+    await fillNewMatch(page);
+    await page.getByRole('button', {name: 'Save'}).click();
+    await expect(page.getByTestId('toast')).toBeVisible();
+    await captureScreen('matchLog-saved-toast');
+});
+
 test('log match form on a full disk', async ({app, page, captureScreen}) => {
     await openMyHeroStats(app, page);
     await fillNewMatch(page);
