@@ -34,6 +34,8 @@ body {
     background: #0b0e17;
     overflow: hidden;
     overscroll-behavior: none;
+    /* Stands in for the line break strategies of iOS and Android. */
+    text-wrap-style: pretty;
     -webkit-font-smoothing: antialiased;
 }
 

@@ -8,7 +8,7 @@ import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Icon} from './Icon.js';
 import {Text} from './Text.js';
 
-/** Shows and announces the outcome of an action. Unlike a toast, it stays on the screen, and the keyboard cannot cover it. */
+/** Shows and announces the outcome of an action. Unlike a toast, it stays on the screen. */
 export function Notice({isError, title, message, style, testID}) {
     const {colors} = useTheme();
     const color = isError ? 'negative' : 'positive';

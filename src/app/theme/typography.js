@@ -14,6 +14,9 @@ export const MAX_FONT_SCALE = 1.3;
 /** The largest system font scale that text in a narrow, fixed column follows. */
 export const MAX_COLUMN_FONT_SCALE = 1.1;
 
+/** The largest system font scale that a score follows: it is already large, and has little room. */
+export const MAX_SCORE_FONT_SCALE = 1.05;
+
 /** The largest system font scale that running text follows. */
 export const MAX_PARAGRAPH_FONT_SCALE = 2;
 

@@ -5,7 +5,6 @@ import {useServices} from '#app/hooks/useServices.js';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {formatElapsedTime} from '#core/format/dates.js';
-import {joinAllWords} from '#core/format/lineBreaks.js';
 import {Button} from '../controls/Button.js';
 import {Icon} from '../Icon.js';
 import {Text} from '../Text.js';
@@ -40,8 +39,8 @@ export function LastUpdatedBanner({feed}) {
     return (
         <View aria-live="polite" style={[styles.banner, {backgroundColor: colors.surfaceRaised}]} testID="last-updated-banner">
             <Icon icon={CloudOff} size={16} />
-            <Text style={styles.message} variant="detail">
-                Last updated {joinAllWords(formatElapsedTime(feed.fetchedAt, clock.getTime()))}
+            <Text style={styles.message} textBreakStrategy="balanced" variant="detail">
+                Last updated {formatElapsedTime(feed.fetchedAt, clock.getTime())}
             </Text>
             <Button isBusy={feed.isRequesting} isCompact label="Retry" onPress={feed.refreshAll} style={styles.retry} variant="text" />
         </View>

@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
-import {joinLastWords} from '#core/format/lineBreaks.js';
 import {Button} from '../controls/Button.js';
 import {Icon} from '../Icon.js';
 import {Text} from '../Text.js';
@@ -19,11 +18,11 @@ export function EmptyState({icon, title, message, actionLabel, onAction, isActio
             <View style={[styles.circle, {backgroundColor: colors.surface, borderColor: colors.border, height: circleSize, width: circleSize}]}>
                 <Icon color="accent" icon={icon} size={Math.round(circleSize * 0.44)} />
             </View>
-            <Text role="heading" style={textStyle} variant={isShortWindow ? 'title' : 'headline'}>
-                {joinLastWords(title)}
+            <Text role="heading" style={textStyle} textBreakStrategy="balanced" variant={isShortWindow ? 'title' : 'headline'}>
+                {title}
             </Text>
-            <Text color="textSecondary" style={textStyle} variant={isShortWindow ? 'detail' : 'body'}>
-                {joinLastWords(message)}
+            <Text color="textSecondary" style={textStyle} textBreakStrategy="balanced" variant={isShortWindow ? 'detail' : 'body'}>
+                {message}
             </Text>
             {actionLabel ? (
                 <Button

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
-import {joinLastWords} from '#core/format/lineBreaks.js';
 import {Button} from '../controls/Button.js';
 import {EntranceView} from '../EntranceView.js';
 import {Text} from '../Text.js';
@@ -13,8 +12,8 @@ export function Toast({message, actionLabel, onAction, bottomOffset}) {
     return (
         <View style={[styles.container, !actionLabel && styles.passive, {marginBottom: bottomOffset + SPACING.md}]} testID="toast">
             <EntranceView initialScale={0.95} style={[styles.toast, {backgroundColor: colors.surfaceRaised, borderColor: colors.accent}]}>
-                <Text style={styles.message} variant="control">
-                    {joinLastWords(message)}
+                <Text style={styles.message} textBreakStrategy="balanced" variant="control">
+                    {message}
                 </Text>
                 {actionLabel ? <Button isCompact label={actionLabel} onPress={onAction} variant="text" /> : null}
             </EntranceView>

@@ -1,9 +1,7 @@
 import {Text} from '#app/components/Text.js';
+import {MAX_SCORE_FONT_SCALE} from '#app/theme/typography.js';
 import {getScoreColor} from '#app/theme/valueColors.js';
 import {formatSuggestionScore, SUGGESTION_DECIMAL_COUNT} from '#core/draft/draftLabels.js';
-
-/** The score is already large, and the name beside it needs the width. */
-const MAX_SCORE_FONT_SCALE = 1.05;
 
 export function SuggestionScore({score, variant = 'title'}) {
     return (

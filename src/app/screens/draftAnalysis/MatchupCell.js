@@ -3,15 +3,13 @@ import {Text} from '#app/components/Text.js';
 import {tintColor} from '#app/theme/colors.js';
 import {RADIUS} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_SCORE_FONT_SCALE} from '#app/theme/typography.js';
 import {getScoreColor} from '#app/theme/valueColors.js';
 import {describePair, formatPairScore, PAIR_DECIMAL_COUNT} from '#core/draft/draftLabels.js';
 
 const MIN_TINT_OPACITY = 0.1;
 const MAX_TINT_OPACITY = 0.45;
 const TINT_OPACITY_PER_SCORE = 8;
-
-/** Five columns share a fixed width. */
-const MAX_CELL_FONT_SCALE = 1.05;
 
 /** The tint grows with the magnitude of the score. */
 export function MatchupCell({hero, pair}) {
@@ -21,7 +19,7 @@ export function MatchupCell({hero, pair}) {
 
     return (
         <View accessible aria-label={`${hero.name}: ${describePair(pair, 'counter')}`} role="img" style={[styles.cell, {backgroundColor}]}>
-            <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} variant="numberSmall">
+            <Text maxFontSizeMultiplier={MAX_SCORE_FONT_SCALE} variant="numberSmall">
                 {formatPairScore(pair)}
             </Text>
         </View>

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '#app/components/Icon.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
-import {joinLastWords} from '#core/format/lineBreaks.js';
 
 /** Renders nothing without a `message`. */
 export function FieldError({message}) {
@@ -16,8 +15,8 @@ export function FieldError({message}) {
     return (
         <View style={styles.error} testID="field-error">
             <Icon color="negative" icon={CircleAlert} size={15} />
-            <Text color="negative" style={styles.message} variant={isCompact ? 'caption' : 'detail'}>
-                {joinLastWords(message)}
+            <Text color="negative" style={styles.message} textBreakStrategy="balanced" variant={isCompact ? 'caption' : 'detail'}>
+                {message}
             </Text>
         </View>
     );

@@ -23,7 +23,7 @@ export function RowContent({row: {hero, details, figures}}) {
                     <Text color={color} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant={isCompact ? 'numberSmall' : 'number'}>
                         {value}
                     </Text>
-                    <Text color="textSecondary" variant="caption">
+                    <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant="caption">
                         {label}
                     </Text>
                 </View>

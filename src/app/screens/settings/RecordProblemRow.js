@@ -10,7 +10,6 @@ import {Text} from '#app/components/Text.js';
 import {useRecordRetry} from '#app/hooks/useRecordRetry.js';
 import {deleteRecord} from '#app/store/records/recordThunks.js';
 import {SPACING} from '#app/theme/metrics.js';
-import {joinLastWords} from '#core/format/lineBreaks.js';
 import {describeRecordProblem} from '#core/records/recordProblems.js';
 
 /** Only an unreadable record can be deleted: a newer one is intact, and opens after an update. */
@@ -36,7 +35,9 @@ export function RecordProblemRow({definition, status}) {
         <View style={styles.row} testID={`record-problem-${definition.key}`}>
             <Icon color="negative" icon={FileLock} />
             <View style={styles.content}>
-                <Text variant="emphasis">{joinLastWords(title)}</Text>
+                <Text textBreakStrategy="balanced" variant="emphasis">
+                    {title}
+                </Text>
                 <Text color="textSecondary" variant="caption">
                     {message}
                 </Text>

@@ -45,13 +45,13 @@ export function BestPickSheet({bestPick, input, addLabel = 'Add to allies', onAd
                             <PairBreakdown pairs={breakdown.pairs} relation={breakdown.relation} />
                         </Section>
                     ))}
-                <Text color="textSecondary" variant="caption">
-                    {BEST_PICK_EXPLANATION}
-                </Text>
                 <View style={styles.actions}>
                     <Button label="Hero details" onPress={() => runAction(onOpenHero, hero.id)} style={styles.action} variant="secondary" />
                     <Button label={addLabel} onPress={() => runAction(onAdd, hero)} style={styles.action} />
                 </View>
+                <Text color="textSecondary" variant="caption">
+                    {BEST_PICK_EXPLANATION}
+                </Text>
             </View>
         </Sheet>
     );

@@ -6,6 +6,7 @@ import {Icon} from '#app/components/Icon.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {SIDE_LABELS} from '#core/draft/draftLabels.js';
 import {SIDE_CAPACITIES} from '#core/draft/lineup.js';
 
@@ -16,7 +17,7 @@ export function BanRow({bans, onPress}) {
 
     return (
         <Touchable aria-label={`${SIDE_LABELS.ban}: ${banNames || 'none'}`} onPress={onPress} style={styles.row} testID="draft-bans">
-            <Text color="textSecondary" variant="sectionLabel">
+            <Text color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant="sectionLabel">
                 {SIDE_LABELS.ban}
             </Text>
             <View style={styles.portraits}>

@@ -3,6 +3,7 @@ import {Touchable} from '#app/components/controls/Touchable.js';
 import {Text} from '#app/components/Text.js';
 import {RADIUS, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 
 const APPEARANCE_BY_SIDE = {ally: {label: 'Add to allies', color: 'ally'}, ban: {label: 'Ban', color: 'enemy'}};
 
@@ -12,7 +13,7 @@ export function PlacementButton({hero, side, onPress}) {
 
     return (
         <Touchable aria-label={`${label}: ${hero.name}`} onPress={() => onPress(hero)} style={[styles.button, tintStyles[color]]}>
-            <Text color={color} style={styles.label} variant="captionEmphasis">
+            <Text color={color} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.label} variant="captionEmphasis">
                 {label}
             </Text>
         </Touchable>

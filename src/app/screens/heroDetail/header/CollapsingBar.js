@@ -6,6 +6,7 @@ import {IconButton} from '#app/components/controls/IconButton.js';
 import {Text} from '#app/components/Text.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 
 const BACKGROUND_FADE_OFFSETS = [0, 32];
 const TITLE_FADE_OFFSETS = [32, 64];
@@ -26,7 +27,7 @@ export function CollapsingBar({title, scrollOffset, onBack, children}) {
             <Animated.View style={[StyleSheet.absoluteFill, {backgroundColor: colors.background, opacity: backgroundOpacity}]} />
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
             <Animated.View aria-hidden style={[styles.title, {opacity: titleOpacity}]}>
-                <Text numberOfLines={1} variant="title">
+                <Text adjustsFontSizeToFit maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} numberOfLines={1} variant="title">
                     {title}
                 </Text>
             </Animated.View>
