@@ -57,3 +57,29 @@ test('Retry recovers from a Wi-Fi login page on the first launch', async ({app, 
 
     await expect(page.getByTestId(/^meta-row-/).first()).toBeVisible();
 });
+
+test('the longest filter values stay on one line', async ({app, page}) => {
+    await app.launch();
+
+    await selectDropdownOption(page, 'Rank', 'Mythic Honor');
+    await selectDropdownOption(page, 'Region', 'Southeast Asia');
+
+    const rankBox = await page.getByRole('button', {name: 'Rank: Mythic Honor'}).boundingBox();
+    const laneBox = await page.getByRole('button', {name: 'Lane: All lanes'}).boundingBox();
+
+    expect(laneBox.y).toBe(rankBox.y);
+});
+
+test('a partly visible role chip scrolls into view when it is tapped', async ({app, page}) => {
+    const chip = page.getByRole('radio', {name: 'Mage'});
+
+    await page.setViewportSize({width: 360, height: 800});
+    await app.launch();
+    await page.getByTestId('tab-heroes').click();
+    await expect(chip).not.toBeInViewport({ratio: 1});
+    const {x, y, height} = await chip.boundingBox();
+
+    await page.touchscreen.tap(x + 4, y + height / 2);
+
+    await expect(chip).toBeInViewport({ratio: 1});
+});

@@ -8,7 +8,7 @@ const GAP = 6;
 /** Estimated widths in points: of a Dropdown without its label and icon, of the icon, and of an average character. The widest density is first. */
 const DENSITIES = [
     {name: 'regular', frameWidth: 39, iconWidth: 21, characterWidth: 7.2},
-    {name: 'compact', frameWidth: 39, iconWidth: 0, characterWidth: 6.7},
+    {name: 'compact', frameWidth: 34, iconWidth: 0, characterWidth: 6.9},
 ];
 
 function estimateWidth(dropdowns, {frameWidth, iconWidth, characterWidth}, fontScale) {

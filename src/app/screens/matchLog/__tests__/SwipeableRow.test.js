@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Animated} from 'react-native';
-import {advanceTime, pressButton} from '#test/support/appDriver.js';
+import {TAB_ROLE} from '#app/components/controls/TabStrip.js';
+import {advanceTime, pressButton, pressByRole} from '#test/support/appDriver.js';
 import {dragElement} from '#test/support/dragElement.js';
 import {createMatches} from '#test/support/matchFixtures.js';
 import {createDeviceWithMatches, launchAtRoute, swipeRowOpen} from '#test/support/matchLogDriver.js';
@@ -70,6 +71,15 @@ test('opening a row closes the other', async () => {
     await swipeRowOpen('hero-stats-row-brumm');
 
     expect(countOpenRows()).toBe(1);
+});
+
+test('switching the tab closes the open row', async () => {
+    await swipeRowOpen(ROW_TEST_ID);
+
+    await pressByRole(TAB_ROLE, 'Matches');
+    await pressByRole(TAB_ROLE, 'Heroes');
+
+    expect(await dragElement(screen.getByTestId(ROW_TEST_ID), {deltaX: 180})).toBe(false);
 });
 
 test('the list scrolls again after a swipe', async () => {
