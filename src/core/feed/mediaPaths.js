@@ -1,5 +1,3 @@
-import {FAN_ART_KEY, GUIDES_KEY, NEWS_KEY} from './feedKeys.js';
-
 const IMAGE_PATH_SOURCE = '/media/[0-9a-f]{16,64}\\.(?:jpg|png)';
 const EMBEDDED_IMAGE_PATTERN = new RegExp(IMAGE_PATH_SOURCE, 'g');
 
@@ -25,7 +23,7 @@ export function listRosterImagePaths({heroes, skills, items}) {
 }
 
 /** Returns the paths of the images in news posts, guides and fan art. */
-export function listEditorialImagePaths({posts = [], guides = [], fanArt = []}) {
+export function listEditorialImagePaths({posts, guides, fanArt}) {
     const paths = [
         ...posts.flatMap((post) => [...post.imageUrls, ...listEmbeddedImagePaths(post.body)]),
         ...fanArt.map((piece) => piece.imageUrl),
@@ -33,14 +31,4 @@ export function listEditorialImagePaths({posts = [], guides = [], fanArt = []}) 
     ];
 
     return [...new Set(paths)];
-}
-
-const EDITORIAL_FIELD_BY_KEY = {[GUIDES_KEY]: 'guides', [NEWS_KEY]: 'posts', [FAN_ART_KEY]: 'fanArt'};
-
-/** The keys of the resources that reference editorial images. */
-export const EDITORIAL_KEYS = Object.keys(EDITORIAL_FIELD_BY_KEY);
-
-/** Returns the paths of the images in the `body` of one of EDITORIAL_KEYS. */
-export function listBodyImagePaths(feedKey, body) {
-    return listEditorialImagePaths({[EDITORIAL_FIELD_BY_KEY[feedKey]]: body});
 }

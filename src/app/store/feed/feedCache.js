@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-import {EDITORIAL_KEYS, listBodyImagePaths} from '#core/feed/mediaPaths.js';
 import {isValidFeedBody} from '#core/feed/schemas.js';
 
 /**
@@ -12,18 +10,12 @@ import {isValidFeedBody} from '#core/feed/schemas.js';
  * @typedef {{feedKey: string, fetchedAt: number, etag: string | null}} CacheMeta Stored apart from the body, so that a 304 writes little.
  */
 
-const imageListSchema = v.array(v.string());
-
 function getBodyStorageKey(feedKey) {
     return `body:${feedKey}`;
 }
 
 function getCacheMetaStorageKey(feedKey) {
     return `meta:${feedKey}`;
-}
-
-function getImageListStorageKey(feedKey) {
-    return `images:${feedKey}`;
 }
 
 /** Treats an unreadable value as absent. The value stays on disk, because the error can be transient. */
@@ -66,31 +58,14 @@ export async function readCachedResource(cacheStorage, feedKey) {
     return {body: stored.body, etag, fetchedAt: cacheMeta?.etag === etag ? cacheMeta.fetchedAt : null, isStored: true};
 }
 
-/** Resolves with the image paths in the stored body of one of EDITORIAL_KEYS, without reading that body. Null for a missing or corrupt list. */
-export async function readImageList(cacheStorage, feedKey) {
-    const imagePaths = await readCacheValue(cacheStorage, getImageListStorageKey(feedKey));
-
-    return v.is(imageListSchema, imagePaths) ? imagePaths : null;
-}
-
 /** Writes the parts of `resource` that are not on disk. Resolves with whether its body is on disk afterwards. */
 export async function writeCachedResource(cacheStorage, feedKey, {body, etag, fetchedAt, isStored}) {
     const bodyStorageKey = getBodyStorageKey(feedKey);
-    const imageListStorageKey = getImageListStorageKey(feedKey);
 
     try {
-        const storageKeys = await cacheStorage.listKeys();
         // The cache can have been cleared since `isStored` was determined.
-        const isBodyMissing = !isStored || !storageKeys.includes(bodyStorageKey);
-
-        if (isBodyMissing) {
-            // Removed first, so that an interrupted write cannot leave the list of the previous body.
-            await cacheStorage.remove(imageListStorageKey);
+        if (!isStored || !(await cacheStorage.listKeys()).includes(bodyStorageKey)) {
             await writeCacheValue(cacheStorage, bodyStorageKey, {etag, body});
-        }
-
-        if (EDITORIAL_KEYS.includes(feedKey) && (isBodyMissing || !storageKeys.includes(imageListStorageKey))) {
-            await writeCacheValue(cacheStorage, imageListStorageKey, listBodyImagePaths(feedKey, body));
         }
 
         await writeCacheValue(cacheStorage, getCacheMetaStorageKey(feedKey), {feedKey, fetchedAt, etag});

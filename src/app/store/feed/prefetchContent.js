@@ -2,12 +2,12 @@ import pLimit from 'p-limit';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {isStale} from '#core/feed/cacheAge.js';
 import {getEmptyBody} from '#core/feed/emptyBodies.js';
-import {HEROES_KEY, listVariantKeys, REGIONS_KEY, STATIC_KEYS} from '#core/feed/feedKeys.js';
-import {EDITORIAL_KEYS, listBodyImagePaths, listRosterImagePaths} from '#core/feed/mediaPaths.js';
+import {FAN_ART_KEY, GUIDES_KEY, HEROES_KEY, listVariantKeys, NEWS_KEY, REGIONS_KEY, STATIC_KEYS} from '#core/feed/feedKeys.js';
+import {listEditorialImagePaths, listRosterImagePaths} from '#core/feed/mediaPaths.js';
 import {metaFiltersRecord} from '#core/meta/metaFiltersRecord.js';
 import {selectRecordValue} from '../records/recordsSlice.js';
 import {loadRecord} from '../records/recordThunks.js';
-import {listUncachedKeys, readCacheMeta, readImageList} from './feedCache.js';
+import {listUncachedKeys, readCacheMeta} from './feedCache.js';
 import {loadFeed} from './feedThunks.js';
 
 const CONCURRENT_DOWNLOAD_COUNT = 3;
@@ -49,36 +49,15 @@ async function listPendingKeys(services, feedKeys, includesStaleKeys) {
     return [...new Set([...uncachedKeys, ...staleKeys])];
 }
 
-/** Like `loadFeed`, but an unavailable body is empty. */
-async function loadBody(dispatch, feedKey) {
-    const {body, isCurrent} = await dispatch(loadFeed(feedKey));
-
-    return {body: body ?? getEmptyBody(feedKey), isCurrent};
-}
-
-/** Resolves with `{imagePaths, isCurrent}` for one of EDITORIAL_KEYS. A fresh body with a stored image list is not read, because it can have megabytes. */
-async function loadImagePaths(dispatch, services, feedKey) {
-    const isFresh = (await listPendingKeys(services, [feedKey], true)).length === 0;
-    const storedPaths = isFresh ? await readImageList(services.cacheStorage, feedKey) : null;
-
-    if (storedPaths !== null) {
-        return {imagePaths: storedPaths, isCurrent: true};
-    }
-
-    const {body, isCurrent} = await loadBody(dispatch, feedKey);
-
-    return {imagePaths: listBodyImagePaths(feedKey, body), isCurrent};
-}
-
 function runPrefetch({includesEverything, onProgress}) {
     return async (dispatch, getState, services) => {
         const {mediaCache} = services;
-        const loadStaticKey = (feedKey) => (EDITORIAL_KEYS.includes(feedKey) ? loadImagePaths(dispatch, services, feedKey) : loadBody(dispatch, feedKey));
-        const staticResults = await Promise.all(STATIC_KEYS.map(loadStaticKey));
-        const resultByKey = Object.fromEntries(STATIC_KEYS.map((feedKey, index) => [feedKey, staticResults[index]]));
+        // Reading each body lists its images, and replaces a corrupt file while the feed is reachable.
+        const staticResults = await Promise.all(STATIC_KEYS.map((feedKey) => dispatch(loadFeed(feedKey))));
+        const bodies = Object.fromEntries(STATIC_KEYS.map((feedKey, index) => [feedKey, staticResults[index].body ?? getEmptyBody(feedKey)]));
         const areStaticKeysCurrent = staticResults.every((result) => result.isCurrent);
-        const rosterPaths = listRosterImagePaths(resultByKey[HEROES_KEY].body);
-        const allPaths = [...new Set([...rosterPaths, ...EDITORIAL_KEYS.flatMap((feedKey) => resultByKey[feedKey].imagePaths)])];
+        const rosterPaths = listRosterImagePaths(bodies[HEROES_KEY]);
+        const allPaths = [...rosterPaths, ...listEditorialImagePaths({posts: bodies[NEWS_KEY], guides: bodies[GUIDES_KEY], fanArt: bodies[FAN_ART_KEY]})];
 
         if (areStaticKeysCurrent) {
             await mediaCache.pruneImages(allPaths);
@@ -87,7 +66,7 @@ function runPrefetch({includesEverything, onProgress}) {
         await dispatch(loadRecord(draftRecord));
 
         const selectedRanks = [metaFiltersRecord, draftRecord].map((definition) => selectRecordValue(getState(), definition).rank);
-        const pendingKeys = await listPendingKeys(services, listVariantKeys(resultByKey[REGIONS_KEY].body, selectedRanks), includesEverything);
+        const pendingKeys = await listPendingKeys(services, listVariantKeys(bodies[REGIONS_KEY], selectedRanks), includesEverything);
         const pendingPaths = (includesEverything ? allPaths : rosterPaths).filter((path) => mediaCache.getLocalUri(path) === null);
         let completedCount = 0;
 
