@@ -83,3 +83,14 @@ test('a partly visible role chip scrolls into view when it is tapped', async ({a
 
     await expect(chip).toBeInViewport({ratio: 1});
 });
+
+test('"Clear filters" scrolls the role chips back to "All roles"', async ({app, page}) => {
+    await app.launch();
+    await page.getByTestId('tab-heroes').click();
+    await page.getByRole('radio', {name: 'Support'}).click();
+    await page.getByTestId('hero-search-input').fill('zzz');
+
+    await page.getByRole('button', {name: 'Clear filters'}).click();
+
+    await expect(page.getByRole('radio', {name: 'All roles'})).toBeInViewport({ratio: 1});
+});

@@ -5,5 +5,5 @@ import {useTheme} from '#app/theme/ThemeProvider.js';
 export const Icon = memo(function Icon({icon: LucideIcon, size = 20, color = 'textPrimary', isFilled = false}) {
     const {colors} = useTheme();
 
-    return <LucideIcon aria-hidden color={colors[color]} fill={isFilled ? colors[color] : 'none'} size={size} />;
+    return <LucideIcon aria-hidden color={colors[color]} fill={isFilled ? colors[color] : 'none'} size={size} strokeLinecap={isFilled ? 'butt' : 'round'} />;
 });

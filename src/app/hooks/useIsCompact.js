@@ -1,7 +1,7 @@
 import {useWindowDimensions} from 'react-native';
 import {MAX_FONT_SCALE} from '#app/theme/typography.js';
 
-const MIN_REGULAR_WIDTH = 360;
+export const MIN_REGULAR_WIDTH = 360;
 
 /** Returns whether dense rows need their narrow layout, because of a small phone or large text. */
 export function useIsCompact() {

@@ -30,13 +30,16 @@ function renderScreenLayout({children, navigation, route}) {
     return <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>{children}</ErrorBoundary>;
 }
 
-/** `onStackRouteChange` receives the name of the top stack route after each navigation. That name is `Tabs` for every tab. */
+/** `onStackRouteChange` receives the name of the top stack route, at first and after each navigation. That name is `Tabs` for every tab. */
 export const RootNavigator = memo(function RootNavigator({onStackRouteChange}) {
     const {scheme, colors} = useTheme();
     const navigationTheme = useMemo(() => createNavigationTheme(scheme, colors), [colors, scheme]);
 
     return (
-        <NavigationContainer onStateChange={({routes, index}) => onStackRouteChange(routes[index].name)} theme={navigationTheme}>
+        <NavigationContainer
+            onReady={() => onStackRouteChange('Tabs')}
+            onStateChange={({routes, index}) => onStackRouteChange(routes[index].name)}
+            theme={navigationTheme}>
             <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{headerShown: false}}>
                 <Stack.Screen component={TabNavigator} name="Tabs" />
                 {STACK_ROUTES.map(({name, component, options}) => (

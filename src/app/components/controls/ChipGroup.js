@@ -1,24 +1,27 @@
-import {memo, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {SCREEN_MARGIN} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {ScrollRow} from '../layout/ScrollRow.js';
 import {Chip} from './Chip.js';
 
-/** A scrolling row of chips of which one is selected. `options` is a list of `{value, label}`. A pressed chip scrolls fully into view. */
+/** A scrolling row of chips of which one is selected. `options` is a list of `{value, label}`. A newly selected chip scrolls into view. */
 export const ChipGroup = memo(function ChipGroup({label, options, value, onChange}) {
     const {isMotionReduced} = useTheme();
     const {width: windowWidth} = useWindowDimensions();
     const rowRef = useRef(null);
-    const [layoutByOption] = useState(() => new Map());
+    const [layoutByValue] = useState(() => new Map());
 
-    function selectOption(option) {
-        const {x = 0, width = 0} = layoutByOption.get(option) ?? {};
+    useEffect(() => {
+        if (!layoutByValue.has(value)) {
+            return;
+        }
+
+        const {x, width} = layoutByValue.get(value);
         const isOnFirstPage = x + width + SCREEN_MARGIN <= windowWidth;
 
         rowRef.current.scrollTo({x: isOnFirstPage ? 0 : x + (width - windowWidth) / 2, animated: !isMotionReduced});
-        onChange(option.value);
-    }
+    }, [isMotionReduced, layoutByValue, value, windowWidth]);
 
     return (
         <ScrollRow aria-label={label} ref={rowRef} role="radiogroup">
@@ -27,8 +30,8 @@ export const ChipGroup = memo(function ChipGroup({label, options, value, onChang
                     isSelected={option.value === value}
                     key={option.label}
                     label={option.label}
-                    onLayout={({nativeEvent}) => layoutByOption.set(option, nativeEvent.layout)}
-                    onPress={() => selectOption(option)}
+                    onLayout={({nativeEvent}) => layoutByValue.set(option.value, nativeEvent.layout)}
+                    onPress={() => onChange(option.value)}
                 />
             ))}
         </ScrollRow>

@@ -24,8 +24,8 @@ export function DraftSkeleton() {
         <>
             <TabHeader title="Draft" />
             <Skeleton style={styles.skeleton}>
-                <View style={styles.row}>
-                    <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="28%" />
+                <View style={styles.spreadRow}>
+                    <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="32%" />
                 </View>
                 <Card style={styles.card}>
                     {label}
@@ -63,7 +63,6 @@ export function DraftSkeleton() {
 
 const styles = StyleSheet.create({
     skeleton: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs},
-    row: {flexDirection: 'row', gap: SPACING.sm},
     spreadRow: {flexDirection: 'row', justifyContent: 'space-between'},
     card: {gap: SPACING.md},
     bans: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, minHeight: ROW_HEIGHT, paddingVertical: SPACING.sm},
     identity: {flex: 1, marginLeft: SPACING.xxs},
     figure: {alignItems: 'flex-end', minWidth: 38},
-    compactFigure: {minWidth: 28},
+    compactFigure: {marginLeft: SPACING.xxs, minWidth: 28},
 });

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {MIN_REGULAR_WIDTH} from '#app/hooks/useIsCompact.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {MAX_COLUMN_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
 
 const BORDER_WIDTH = 1;
-const MIN_TEXT_MARGIN = 1;
-const MIN_REGULAR_WIDTH = 360;
+const MIN_TEXT_MARGIN = 3;
 
 /** The largest slots of which five fit on the screen, by window height. */
 const SLOT_SIZES = [

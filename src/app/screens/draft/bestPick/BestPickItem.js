@@ -8,6 +8,9 @@ import {formatSuggestionScore} from '#core/draft/draftLabels.js';
 import {NarrowHeroName} from '../NarrowHeroName.js';
 import {SuggestionScore} from '../SuggestionScore.js';
 
+/** A longer name fits on one line only in the condensed font. */
+const MAX_REGULAR_NAME_LENGTH = 10;
+
 export const BestPickItem = memo(function BestPickItem({hero, score, onPress}) {
     const isCompact = useIsCompact();
 
@@ -19,7 +22,7 @@ export const BestPickItem = memo(function BestPickItem({hero, score, onPress}) {
             testID={`best-pick-hero-${hero.id}`}>
             <HeroPortrait hero={hero} size={isCompact ? 26 : 34} />
             <View style={styles.text}>
-                <NarrowHeroName name={hero.name} variant="captionEmphasis" />
+                <NarrowHeroName maxRegularLength={MAX_REGULAR_NAME_LENGTH} name={hero.name} variant="captionEmphasis" />
                 <SuggestionScore score={score} variant={isCompact ? 'numberSmall' : 'number'} />
             </View>
         </Touchable>

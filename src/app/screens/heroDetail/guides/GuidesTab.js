@@ -47,7 +47,7 @@ export function GuidesTab({hero, feed, posts, onOpenGuide, onOpenPost}) {
     }
 
     return (
-        <FeedContent feed={feed} skeleton={<RowCardSkeleton pictureSize={56} />}>
+        <FeedContent feed={feed} skeleton={<RowCardSkeleton imageSize={56} />}>
             {renderGuides}
         </FeedContent>
     );

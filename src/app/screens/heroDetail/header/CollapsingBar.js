@@ -38,5 +38,5 @@ export function CollapsingBar({title, scrollOffset, onBack, children}) {
 
 const styles = StyleSheet.create({
     bar: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs},
-    title: {flex: 1},
+    title: {flex: 1, marginRight: SPACING.xs},
 });

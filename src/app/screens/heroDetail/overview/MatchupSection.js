@@ -23,7 +23,7 @@ export function MatchupSection({label, feed, filterLabel, children}) {
 
     return (
         <Section accessory={accessory} label={label} testID="matchup-section">
-            <SectionFeedContent feed={feed} skeleton={<RowCardSkeleton pictureSize={COMPACT_ROW_PORTRAIT_SIZE} />}>
+            <SectionFeedContent feed={feed} skeleton={<RowCardSkeleton imageSize={COMPACT_ROW_PORTRAIT_SIZE} />}>
                 {() => children(matrix)}
             </SectionFeedContent>
             {matrix?.heroIds.length > 0 && !matrix.hasMatchCounts && <Caption>The sample size of these scores is unknown.</Caption>}

@@ -6,12 +6,13 @@ import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
 import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
+import {BUILD_ITEM_COUNT} from '#core/feed/enums.js';
 
 const CARD_COUNT = 2;
-const ITEM_COUNT = 6;
+const ITEM_SIZE = 48;
 
 export function BuildSkeleton() {
-    const itemSize = useIsCompact() ? 38 : 48;
+    const itemRowCount = useIsCompact() ? 2 : 1;
 
     return (
         <Skeleton style={styles.cards}>
@@ -21,9 +22,11 @@ export function BuildSkeleton() {
                         <SkeletonBlock height={16} width="50%" />
                         <SkeletonBlock height={20} width={68} />
                     </View>
-                    <View style={styles.row}>
-                        <SkeletonBlocks count={ITEM_COUNT} height={itemSize} radius={RADIUS.control} width={itemSize} />
-                    </View>
+                    {Array.from({length: itemRowCount}, (__, rowIndex) => (
+                        <View key={rowIndex} style={styles.items}>
+                            <SkeletonBlocks count={BUILD_ITEM_COUNT / itemRowCount} height={ITEM_SIZE} radius={RADIUS.control} width={ITEM_SIZE} />
+                        </View>
+                    ))}
                     <Divider />
                     <View style={styles.footer}>
                         <SkeletonBlock height={16} width="28%" />
@@ -38,5 +41,6 @@ export function BuildSkeleton() {
 const styles = StyleSheet.create({
     cards: {gap: SPACING.lg},
     row: {alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between'},
+    items: {flexDirection: 'row', justifyContent: 'space-around', marginHorizontal: -SPACING.xs, paddingBottom: SPACING.sm},
     footer: {flexDirection: 'row', justifyContent: 'space-between', paddingBottom: SPACING.xs, paddingRight: '28%'},
 });

@@ -4,14 +4,14 @@ import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 
-/** The loading placeholder for a card of three rows. With `pictureSize`, each row starts with a picture. */
-export function RowCardSkeleton({pictureSize}) {
+/** The loading placeholder for a card of three rows. With `imageSize`, each row starts with an image. */
+export function RowCardSkeleton({imageSize}) {
     return (
         <Skeleton>
             <ListCard>
                 {['70%', '50%', '60%'].map((titleWidth) => (
                     <View key={titleWidth} style={styles.row}>
-                        {pictureSize !== undefined && <SkeletonBlock height={pictureSize} radius={RADIUS.control} width={pictureSize} />}
+                        {imageSize !== undefined && <SkeletonBlock height={imageSize} radius={RADIUS.control} width={imageSize} />}
                         <View style={styles.text}>
                             <SkeletonBlock height={14} width={titleWidth} />
                             <SkeletonBlock height={10} width="35%" />
