@@ -5,7 +5,7 @@ import {SPACING} from '#app/theme/metrics.js';
 import {MAX_COLUMN_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
 
 const BORDER_WIDTH = 1;
-const MIN_TEXT_MARGIN = 3;
+const MIN_TEXT_MARGIN = 1;
 
 /** The largest slots of which five fit on the screen, by window height. */
 const SLOT_SIZES = [
