@@ -3,6 +3,7 @@ import {RADIUS, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metr
 import {Card} from './Card.js';
 import {Skeleton} from './Skeleton.js';
 import {SkeletonBlock} from './SkeletonBlock.js';
+import {SkeletonRowContent} from './SkeletonRowContent.js';
 
 /** The loading placeholder for full-width controls of `controlHeights`, above cards that each have a picture and two lines. */
 export function CardListSkeleton({controlHeights, cardCount}) {
@@ -16,11 +17,7 @@ export function CardListSkeleton({controlHeights, cardCount}) {
             </View>
             {Array.from({length: cardCount}, (_, cardIndex) => (
                 <Card key={cardIndex} style={styles.card}>
-                    <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={ROW_PORTRAIT_SIZE} />
-                    <View style={styles.text}>
-                        <SkeletonBlock height={14} width="35%" />
-                        <SkeletonBlock height={10} width="60%" />
-                    </View>
+                    <SkeletonRowContent captionWidth="60%" imageSize={ROW_PORTRAIT_SIZE} titleWidth="35%" />
                 </Card>
             ))}
         </Skeleton>
@@ -31,5 +28,4 @@ const styles = StyleSheet.create({
     skeleton: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs},
     label: {marginTop: SPACING.sm},
     card: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},
-    text: {flex: 1, gap: SPACING.sm},
 });

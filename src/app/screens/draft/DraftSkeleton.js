@@ -1,18 +1,19 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '#app/components/layout/Card.js';
 import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
 import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
+import {SkeletonRowContent} from '#app/components/layout/SkeletonRowContent.js';
 import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {RADIUS, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {TEAM_SIZE} from '#core/feed/enums.js';
-import {calculateSlotSize} from './board/HeroSlot.js';
+import {useTeamSlotSize} from './board/TeamRow.js';
 
 const SUGGESTION_COUNT = 3;
 
 /** The filters, the board, the best picks and the first suggestions. */
 export function DraftSkeleton() {
-    const slotSize = calculateSlotSize((useWindowDimensions().width - 2 * (SCREEN_MARGIN + SPACING.sm)) / TEAM_SIZE);
+    const slotSize = useTeamSlotSize();
     const label = <SkeletonBlock height={10} width={56} />;
     const team = (
         <View style={styles.spreadRow}>
@@ -48,11 +49,7 @@ export function DraftSkeleton() {
                 </View>
                 {Array.from({length: SUGGESTION_COUNT}, (_, rowIndex) => (
                     <View key={rowIndex} style={styles.suggestion}>
-                        <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={ROW_PORTRAIT_SIZE} />
-                        <View style={styles.text}>
-                            <SkeletonBlock height={14} width="45%" />
-                            <SkeletonBlock height={10} width="70%" />
-                        </View>
+                        <SkeletonRowContent captionWidth="70%" imageSize={ROW_PORTRAIT_SIZE} titleWidth="45%" />
                         <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={56} />
                     </View>
                 ))}
@@ -68,5 +65,4 @@ const styles = StyleSheet.create({
     bans: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
     tabs: {flexDirection: 'row', gap: SPACING.xl, paddingVertical: SPACING.md},
     suggestion: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs},
-    text: {flex: 1, gap: SPACING.sm},
 });

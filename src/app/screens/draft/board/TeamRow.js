@@ -9,9 +9,13 @@ import {calculateSlotSize, HeroSlot} from './HeroSlot.js';
 
 const ROW_PADDING = SPACING.sm;
 
+export function useTeamSlotSize() {
+    return calculateSlotSize((useWindowDimensions().width - 2 * (SCREEN_MARGIN + ROW_PADDING)) / TEAM_SIZE);
+}
+
 /** The five slots of `side`. `onPressSlot` receives the side and the slot's hero, which is undefined for an empty slot. */
 export function TeamRow({side, team, caption, onPressSlot}) {
-    const slotSize = calculateSlotSize((useWindowDimensions().width - 2 * (SCREEN_MARGIN + ROW_PADDING)) / TEAM_SIZE);
+    const slotSize = useTeamSlotSize();
 
     return (
         <View style={styles.row}>
