@@ -14,6 +14,17 @@ import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {SPACING} from '#app/theme/metrics.js';
 import {FeatureCard} from './FeatureCard.js';
 
+const FEATURE_ROWS = [
+    [
+        {routeName: 'FanArt', label: 'Fan Art', description: 'Heroes drawn by the community', icon: Palette, color: 'negative'},
+        {routeName: 'QuizSetup', label: 'Quizzes', description: 'How well do you know the roster?', icon: Brain, color: 'ally'},
+    ],
+    [
+        {routeName: 'RandomTeam', label: 'Random Team', description: 'Roll one team of five, or both sides', icon: Dices, color: 'positive'},
+        {routeName: 'MyHeroStats', label: 'My Hero Stats', description: 'Your matches, win rate and KDA', icon: ChartNoAxesCombined, color: 'accent'},
+    ],
+];
+
 export function MoreScreen({onOpenRoute}) {
     function createLinkProps(routeName) {
         return {onPress: () => onOpenRoute(routeName), testID: `more-${routeName}`};
@@ -24,38 +35,13 @@ export function MoreScreen({onOpenRoute}) {
             <TabHeader title="More" />
             <DeferredContent placeholder={null}>
                 <ScrollContent contentContainerStyle={styles.content}>
-                    <View style={styles.row}>
-                        <FeatureCard
-                            color="negative"
-                            description="Heroes drawn by the community"
-                            icon={Palette}
-                            label="Fan Art"
-                            {...createLinkProps('FanArt')}
-                        />
-                        <FeatureCard
-                            color="ally"
-                            description="How well do you know the roster?"
-                            icon={Brain}
-                            label="Quizzes"
-                            {...createLinkProps('QuizSetup')}
-                        />
-                    </View>
-                    <View style={styles.row}>
-                        <FeatureCard
-                            color="positive"
-                            description="Roll one team of five, or both sides"
-                            icon={Dices}
-                            label="Random Team"
-                            {...createLinkProps('RandomTeam')}
-                        />
-                        <FeatureCard
-                            color="accent"
-                            description="Your matches, win rate and KDA"
-                            icon={ChartNoAxesCombined}
-                            label="My Hero Stats"
-                            {...createLinkProps('MyHeroStats')}
-                        />
-                    </View>
+                    {FEATURE_ROWS.map((features, rowIndex) => (
+                        <View key={rowIndex} style={styles.row}>
+                            {features.map(({routeName, ...cardProps}) => (
+                                <FeatureCard key={routeName} {...cardProps} {...createLinkProps(routeName)} />
+                            ))}
+                        </View>
+                    ))}
                     <ListCard>
                         <LinkRow description="Theme, offline data and backup" icon={Settings} label="Settings" {...createLinkProps('Settings')} />
                         <LinkRow description="Fair play, privacy and licences" icon={Info} label="About" {...createLinkProps('About')} />
