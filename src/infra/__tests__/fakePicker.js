@@ -5,7 +5,7 @@ import {randomUUID} from 'node:crypto';
  * A test can set `isCancelled`, `isSizeUnknown`, `copyError` and `saveError` on the result.
  */
 export function createFakePicker({fileSystem, platform, documentPath}) {
-    const picker = {errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'}, saveError: null, pick, keepLocalCopy, saveDocuments};
+    const picker = {errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'}, saveError: null, pick: pickDocument, keepLocalCopy, saveDocuments};
 
     function throwIfCancelled() {
         if (picker.isCancelled) {
@@ -17,7 +17,7 @@ export function createFakePicker({fileSystem, platform, documentPath}) {
         await fileSystem.writeFile(destinationPath, await fileSystem.readFile(sourcePath, 'base64'), 'base64');
     }
 
-    async function pick() {
+    async function pickDocument() {
         throwIfCancelled();
 
         const path = platform === 'ios' ? `${fileSystem.TemporaryDirectoryPath}/picked copy.json` : documentPath;
