@@ -36,6 +36,8 @@ body {
     overscroll-behavior: none;
     /* Stands in for the line break strategies of iOS and Android. */
     text-wrap-style: pretty;
+    /* On a phone, only a Text with `selectable` can be selected. */
+    user-select: none;
     -webkit-font-smoothing: antialiased;
 }
 
