@@ -4,21 +4,20 @@ import {ErrorBoundary} from './components/ErrorBoundary.js';
 import {ToastProvider} from './components/overlays/ToastProvider.js';
 import {useFeedSynchronization} from './hooks/useFeedSynchronization.js';
 import {useRecord} from './hooks/useRecord.js';
-import {getToastOffset} from './navigation/getToastOffset.js';
-import {RootNavigator} from './navigation/RootNavigator.js';
+import {INITIAL_ROUTE, RootNavigator} from './navigation/RootNavigator.js';
 import {ThemeProvider} from './theme/ThemeProvider.js';
 
 export function AppContent() {
     const settings = useRecord(settingsRecord).value;
-    const [stackRouteName, setStackRouteName] = useState('Tabs');
+    const [toastOffset, setToastOffset] = useState(INITIAL_ROUTE.toastOffset);
 
     useFeedSynchronization();
 
     return (
         <ThemeProvider preference={settings.theme}>
-            <ToastProvider bottomOffset={getToastOffset(stackRouteName)}>
+            <ToastProvider bottomOffset={toastOffset}>
                 <ErrorBoundary>
-                    <RootNavigator onStackRouteChange={setStackRouteName} />
+                    <RootNavigator onToastOffsetChange={setToastOffset} />
                 </ErrorBoundary>
             </ToastProvider>
         </ThemeProvider>

@@ -3,3 +3,6 @@ export const TASK_SCREEN_OPTIONS = {animation: 'slide_from_bottom', animationDur
 
 /** A screen with its own horizontal gestures. On iOS, only a swipe from the edge goes back. */
 export const EDGE_BACK_GESTURE_OPTIONS = {fullScreenGestureEnabled: false};
+
+/** The `toastOffset` of a route with an ActionFooter, the picker's footer or the floating button. */
+export const MAIN_ACTION_HEIGHT = 72;

@@ -12,6 +12,7 @@ import {newsRoutes} from './routes/newsRoutes.js';
  * @property {string} name
  * @property {Function} component Converts React Navigation's props to the ids and callbacks that a screen takes.
  * @property {object} [options] Native stack options.
+ * @property {number} [toastOffset] The height that a toast leaves free for the controls at the bottom of a stack route.
  * @property {Function} [tabIcon] Makes the route a bottom tab.
  */
 

@@ -4,7 +4,7 @@ import {useCallback} from 'react';
 import {DraftScreen} from '#app/screens/draft/DraftScreen.js';
 import {DraftAnalysisScreen} from '#app/screens/draftAnalysis/DraftAnalysisScreen.js';
 import {HeroPickerScreen} from '#app/screens/heroPicker/HeroPickerScreen.js';
-import {TASK_SCREEN_OPTIONS} from '../routeOptions.js';
+import {MAIN_ACTION_HEIGHT, TASK_SCREEN_OPTIONS} from '../routeOptions.js';
 import {useOpenHero} from '../useOpenHero.js';
 
 function DraftRoute({navigation}) {
@@ -34,6 +34,6 @@ function DraftAnalysisRoute({navigation}) {
 
 export const draftRoutes = [
     {name: 'Draft', component: DraftRoute, tabIcon: Swords},
-    {name: 'HeroPicker', component: HeroPickerRoute, options: TASK_SCREEN_OPTIONS},
+    {name: 'HeroPicker', component: HeroPickerRoute, options: TASK_SCREEN_OPTIONS, toastOffset: MAIN_ACTION_HEIGHT},
     {name: 'DraftAnalysis', component: DraftAnalysisRoute},
 ];

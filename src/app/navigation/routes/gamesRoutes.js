@@ -5,6 +5,7 @@ import {QuizResultScreen} from '#app/screens/quiz/result/QuizResultScreen.js';
 import {QuizSetupScreen} from '#app/screens/quiz/setup/QuizSetupScreen.js';
 import {RandomTeamScreen} from '#app/screens/randomTeam/RandomTeamScreen.js';
 import {isFullyAnswered} from '#core/quiz/quizRound.js';
+import {MAIN_ACTION_HEIGHT} from '../routeOptions.js';
 import {useLeaveConfirmation} from '../useLeaveConfirmation.js';
 import {useOpenHero} from '../useOpenHero.js';
 
@@ -45,8 +46,8 @@ function RandomTeamRoute({navigation}) {
 }
 
 export const gamesRoutes = [
-    {name: 'QuizSetup', component: QuizSetupRoute},
+    {name: 'QuizSetup', component: QuizSetupRoute, toastOffset: MAIN_ACTION_HEIGHT},
     {name: 'QuizPlay', component: QuizPlayRoute},
-    {name: 'QuizResult', component: QuizResultRoute},
-    {name: 'RandomTeam', component: RandomTeamRoute},
+    {name: 'QuizResult', component: QuizResultRoute, toastOffset: MAIN_ACTION_HEIGHT},
+    {name: 'RandomTeam', component: RandomTeamRoute, toastOffset: MAIN_ACTION_HEIGHT},
 ];

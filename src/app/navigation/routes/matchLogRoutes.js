@@ -5,9 +5,11 @@ import {useMatchEditor} from '#app/screens/logMatch/useMatchEditor.js';
 import {HeroMatchesScreen} from '#app/screens/matchLog/HeroMatchesScreen.js';
 import {MyHeroStatsScreen} from '#app/screens/matchLog/MyHeroStatsScreen.js';
 import {SettingsScreen} from '#app/screens/settings/SettingsScreen.js';
-import {EDGE_BACK_GESTURE_OPTIONS, TASK_SCREEN_OPTIONS} from '../routeOptions.js';
+import {EDGE_BACK_GESTURE_OPTIONS, MAIN_ACTION_HEIGHT, TASK_SCREEN_OPTIONS} from '../routeOptions.js';
 import {useLeaveConfirmation} from '../useLeaveConfirmation.js';
 import {useOpenHero} from '../useOpenHero.js';
+
+const AD_BANNER_HEIGHT = 50;
 
 function useEditMatch(navigation) {
     return useCallback((matchId) => navigation.navigate('LogMatch', {matchId}), [navigation]);
@@ -72,8 +74,8 @@ function SettingsRoute({navigation}) {
 }
 
 export const matchLogRoutes = [
-    {name: 'MyHeroStats', component: MyHeroStatsRoute, options: EDGE_BACK_GESTURE_OPTIONS},
-    {name: 'HeroMatches', component: HeroMatchesRoute, options: EDGE_BACK_GESTURE_OPTIONS},
+    {name: 'MyHeroStats', component: MyHeroStatsRoute, options: EDGE_BACK_GESTURE_OPTIONS, toastOffset: MAIN_ACTION_HEIGHT + AD_BANNER_HEIGHT},
+    {name: 'HeroMatches', component: HeroMatchesRoute, options: EDGE_BACK_GESTURE_OPTIONS, toastOffset: MAIN_ACTION_HEIGHT},
     {name: 'LogMatch', component: LogMatchRoute, options: TASK_SCREEN_OPTIONS},
     {name: 'Settings', component: SettingsRoute},
 ];
