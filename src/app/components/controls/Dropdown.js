@@ -2,25 +2,20 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
+import {RADIUS, TOUCH_TARGET} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
 import {Icon} from '../Icon.js';
 import {Sheet} from '../overlays/Sheet.js';
 import {Text} from '../Text.js';
+import {DROPDOWN_BORDER_WIDTH} from './dropdownDensities.js';
 import {MenuRow} from './MenuRow.js';
 import {Touchable} from './Touchable.js';
-
-const APPEARANCE_BY_DENSITY = {
-    regular: {hasIcon: true, chevronSize: 16, textVariant: 'control'},
-    compact: {hasIcon: false, chevronSize: 14, textVariant: 'detailEmphasis', fieldStyle: {gap: SPACING.xxs}},
-    condensed: {hasIcon: false, chevronSize: 12, textVariant: 'numberSmall', fieldStyle: {gap: SPACING.xxs, paddingHorizontal: 6}, labelStyle: {fontSize: 15}},
-};
 
 /** A button that opens its `options`, a list of `{value, label}`, in a sheet titled `label`. DropdownRow chooses its `density`. */
 export function Dropdown({label, icon, options, value, density, onChange}) {
     const {colors} = useTheme();
     const [isOpen, setIsOpen] = useState(false);
-    const {hasIcon, chevronSize, textVariant, fieldStyle, labelStyle} = APPEARANCE_BY_DENSITY[density];
+    const {padding, gap, iconSize, chevronSize, labelStyle} = density;
     const selectedOption = options.find((option) => option.value === value);
 
     function selectOption(option) {
@@ -31,11 +26,9 @@ export function Dropdown({label, icon, options, value, density, onChange}) {
     return (
         <>
             <Touchable aria-expanded={isOpen} aria-label={`${label}: ${selectedOption.label}`} onPress={() => setIsOpen(true)} style={styles.target}>
-                <View style={[styles.field, fieldStyle, {backgroundColor: colors.surface, borderColor: colors.border}]}>
-                    {icon && hasIcon && <Icon color="accent" icon={icon} size={16} />}
-                    <Text style={[styles.label, labelStyle]} variant={textVariant}>
-                        {selectedOption.label}
-                    </Text>
+                <View style={[styles.field, {backgroundColor: colors.surface, borderColor: colors.border, gap, paddingHorizontal: padding}]}>
+                    {icon && iconSize > 0 && <Icon color="accent" icon={icon} size={iconSize} />}
+                    <Text style={[styles.label, labelStyle]}>{selectedOption.label}</Text>
                     <Icon color="textSecondary" icon={ChevronDown} size={chevronSize} />
                 </View>
             </Touchable>
@@ -60,6 +53,6 @@ export function Dropdown({label, icon, options, value, density, onChange}) {
 
 const styles = StyleSheet.create({
     target: {flexGrow: 1, justifyContent: 'center', minHeight: TOUCH_TARGET},
-    field: {alignItems: 'center', borderRadius: RADIUS.control, borderWidth: 1, flexDirection: 'row', gap: 5, minHeight: 36, paddingHorizontal: SPACING.sm},
+    field: {alignItems: 'center', borderRadius: RADIUS.control, borderWidth: DROPDOWN_BORDER_WIDTH, flexDirection: 'row', minHeight: 36},
     label: {flexGrow: 1},
 });
