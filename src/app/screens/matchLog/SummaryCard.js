@@ -18,7 +18,7 @@ export const SummaryCard = memo(function SummaryCard({matches, hasAverages = fal
     return (
         <Card style={[styles.card, style]} testID="match-summary">
             <View style={styles.statistics}>
-                <Statistic label="Games" value={formatNumber(gameCount)} />
+                <Statistic label={gameCount === 1 ? 'Game' : 'Games'} value={formatNumber(gameCount)} />
                 <Statistic color={getWinRateColor(winRate)} label="Wins" value={formatWinRate(winRate)} />
                 <Statistic label="KDA" value={formatRatio(kda)} />
             </View>

@@ -18,6 +18,12 @@ test('summarizes only the matches of the hero', async () => {
     expect(screen.getByLabelText('Wins: 50.0%')).toBeOnTheScreen();
 });
 
+test('labels a single game in the singular', async () => {
+    await openMyStats(createMatches([{}]));
+
+    expect(screen.getByLabelText('Game: 1')).toBeOnTheScreen();
+});
+
 test('shows a match that is logged from its empty state', async () => {
     await openMyStats([]);
 
