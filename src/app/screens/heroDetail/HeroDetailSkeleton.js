@@ -5,9 +5,9 @@ import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
 import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
-import {RATE_KEYS} from '#core/feed/enums.js';
 import {PORTRAIT_SIZE} from './header/HeroHeader.js';
 import {RadarPlaceholder} from './skeletons/RadarPlaceholder.js';
+import {RatesPlaceholder} from './skeletons/RatesPlaceholder.js';
 
 const ATTRIBUTE_COUNT = 5;
 const TAB_WIDTHS = ['17%', '11%', '12%', '13%', '9%', '16%'];
@@ -23,14 +23,7 @@ export function HeroDetailSkeleton() {
                     <SkeletonBlock height={12} width="50%" />
                 </View>
             </View>
-            <View style={styles.rates}>
-                {RATE_KEYS.map((rateKey) => (
-                    <View key={rateKey} style={styles.rate}>
-                        <SkeletonBlock height={24} width={60} />
-                        <SkeletonBlock height={10} width={48} />
-                    </View>
-                ))}
-            </View>
+            <RatesPlaceholder />
             <View style={styles.tabs}>
                 {TAB_WIDTHS.map((width) => (
                     <SkeletonBlock height={14} key={width} width={width} />
@@ -49,8 +42,6 @@ const styles = StyleSheet.create({
     skeleton: {gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN},
     identity: {alignItems: 'center', flexDirection: 'row', gap: SPACING.lg},
     text: {flex: 1, gap: SPACING.sm},
-    rates: {flexDirection: 'row'},
-    rate: {alignItems: 'center', flex: 1, gap: SPACING.sm},
     tabs: {flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xl},
     attributes: {gap: SPACING.xl, padding: SPACING.lg},
     divider: {marginHorizontal: -SCREEN_MARGIN},

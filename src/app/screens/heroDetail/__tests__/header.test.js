@@ -49,6 +49,17 @@ test('a hero without statistics or a release date shows dashes and the reason', 
     expect(screen.getByTestId('hero-header')).toHaveTextContent(/Roam–Win rate–Pick rate–Ban rateNo data for All ranks · Global yet$/);
 });
 
+test('the rates are a skeleton while they load', async () => {
+    const device = createTestDevice();
+    const {fetchResource} = device.services.feedClient;
+    device.services.feedClient.fetchResource = (feedKey, etag) => (feedKey === META_KEY ? new Promise(() => {}) : fetchResource(feedKey, etag));
+
+    await launchHeroDetail('Lore', device);
+
+    expect(getQueriesWithin('hero-header').getByTestId('skeleton')).toBeOnTheScreen();
+    expect(screen.getByTestId('hero-header')).not.toHaveTextContent(/–/);
+});
+
 test('a hero that a refresh removes is reported as not found', async () => {
     const {feedServer} = await launchHeroDetail();
     feedServer.bodies.set(HEROES_KEY, createRoster());

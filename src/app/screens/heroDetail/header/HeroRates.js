@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '#app/components/Badge.js';
 import {Caption} from '#app/components/Caption.js';
+import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
 import {Statistic} from '#app/components/Statistic.js';
 import {SPACING} from '#app/theme/metrics.js';
@@ -8,6 +9,7 @@ import {getWinRateColor} from '#app/theme/valueColors.js';
 import {RATE_KEYS} from '#core/feed/enums.js';
 import {RATE_LABELS} from '#core/format/labels.js';
 import {formatRate} from '#core/format/numbers.js';
+import {RatesPlaceholder} from '../skeletons/RatesPlaceholder.js';
 
 const EXPLANATION =
     'Win rate is the share of its matches that this hero wins; pick and ban rate show how often it is chosen or blocked. ' +
@@ -34,16 +36,22 @@ function getRateColor(metaRow, rateKey) {
 export function HeroRates({metaRow, status, filterLabel}) {
     return (
         <View>
-            <View style={styles.rates}>
-                {RATE_KEYS.map((rateKey) => (
-                    <Statistic
-                        color={getRateColor(metaRow, rateKey)}
-                        key={rateKey}
-                        label={`${RATE_LABELS[rateKey]} rate`}
-                        value={formatRate(metaRow?.stat[rateKey] ?? null)}
-                    />
-                ))}
-            </View>
+            {status === 'loading' ? (
+                <Skeleton>
+                    <RatesPlaceholder />
+                </Skeleton>
+            ) : (
+                <View style={styles.rates}>
+                    {RATE_KEYS.map((rateKey) => (
+                        <Statistic
+                            color={getRateColor(metaRow, rateKey)}
+                            key={rateKey}
+                            label={`${RATE_LABELS[rateKey]} rate`}
+                            value={formatRate(metaRow?.stat[rateKey] ?? null)}
+                        />
+                    ))}
+                </View>
+            )}
             <View style={styles.captionRow}>
                 {metaRow?.isLowSample && <Badge color="accent" isTinted label="low sample" />}
                 <Caption style={styles.caption}>{formatCaption({metaRow, status, filterLabel})}</Caption>
