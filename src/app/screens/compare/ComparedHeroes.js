@@ -7,12 +7,18 @@ import {Icon} from '#app/components/Icon.js';
 import {Text} from '#app/components/Text.js';
 import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {SCREEN_MARGIN, SPACING, TOUCH_TARGET} from '#app/theme/metrics.js';
+import {useMaxNameFontScale} from '../heroDetail/useMaxNameFontScale.js';
 import {HERO_COLORS} from './heroColors.js';
+
+export function getPortraitSize(isCompact) {
+    return isCompact ? TOUCH_TARGET : 52;
+}
 
 /** The two heroes, fixed above the columns of their figures. Pressing the second one replaces it. */
 export function ComparedHeroes({hero, otherHero, onChooseHero}) {
     const isCompact = useIsCompact();
-    const portraitSize = isCompact ? TOUCH_TARGET : 52;
+    const maxNameFontScale = useMaxNameFontScale();
+    const portraitSize = getPortraitSize(isCompact);
     const nameVariant = isCompact ? 'numberSmall' : 'number';
     const [color, otherColor] = HERO_COLORS;
 
@@ -21,7 +27,7 @@ export function ComparedHeroes({hero, otherHero, onChooseHero}) {
             <View accessible style={styles.hero} testID="compare-first-hero">
                 <HeroPortrait borderColor={color} hero={hero} size={portraitSize} />
                 <View style={styles.text}>
-                    <Text color={color} variant={nameVariant}>
+                    <Text color={color} maxFontSizeMultiplier={maxNameFontScale} variant={nameVariant}>
                         {hero.name}
                     </Text>
                     <Caption>{hero.roles[0]}</Caption>
@@ -29,7 +35,7 @@ export function ComparedHeroes({hero, otherHero, onChooseHero}) {
             </View>
             <Touchable aria-label={`Second hero: ${otherHero?.name ?? 'none'}`} onPress={onChooseHero} style={styles.hero}>
                 <View style={[styles.text, styles.otherText]}>
-                    <Text color={otherColor} style={styles.otherName} variant={nameVariant}>
+                    <Text color={otherColor} maxFontSizeMultiplier={maxNameFontScale} style={styles.otherName} variant={nameVariant}>
                         {otherHero?.name ?? 'Second hero'}
                     </Text>
                     <View style={styles.action}>

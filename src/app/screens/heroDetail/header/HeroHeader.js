@@ -10,6 +10,7 @@ import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {formatCalendarDate} from '#core/format/dates.js';
 import {formatLane} from '#core/heroDetail/heroContent.js';
 import {buildMetaRows} from '#core/meta/metaRows.js';
+import {useMaxNameFontScale} from '../useMaxNameFontScale.js';
 import {HeroRates} from './HeroRates.js';
 
 export const PORTRAIT_SIZE = 96;
@@ -19,6 +20,7 @@ const COMPACT_PORTRAIT_SIZE = 76;
 /** `stats` holds the MetaStat rows for `filterLabel`, and is null unless `status` is `ready`. */
 export const HeroHeader = memo(function HeroHeader({hero, stats, status, filterLabel}) {
     const isCompact = useIsCompact();
+    const maxNameFontScale = useMaxNameFontScale();
     const [metaRow] = stats === null ? [] : buildMetaRows({heroes: [hero], stats});
 
     return (
@@ -26,7 +28,7 @@ export const HeroHeader = memo(function HeroHeader({hero, stats, status, filterL
             <View style={styles.identity}>
                 <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : PORTRAIT_SIZE} />
                 <View style={styles.text}>
-                    <Text role="heading" variant={isCompact ? 'tabTitle' : 'heroName'}>
+                    <Text maxFontSizeMultiplier={maxNameFontScale} role="heading" variant={isCompact ? 'tabTitle' : 'heroName'}>
                         {hero.name}
                     </Text>
                     <View style={styles.badges}>

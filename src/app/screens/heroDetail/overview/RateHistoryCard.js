@@ -55,7 +55,7 @@ export const RateHistoryCard = memo(function RateHistoryCard({hero, trends}) {
 
 const styles = StyleSheet.create({
     card: {gap: SPACING.sm},
-    summary: {alignItems: 'baseline', flexDirection: 'row', gap: SPACING.sm},
+    summary: {alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap'},
     change: {flexShrink: 1},
     emptyMessage: {paddingVertical: SPACING.xl, textAlign: 'center'},
 });

@@ -3,6 +3,7 @@ import {Card} from '#app/components/layout/Card.js';
 import {Text} from '#app/components/Text.js';
 import {RADIUS, SPACING} from '#app/theme/metrics.js';
 import {useTheme} from '#app/theme/ThemeProvider.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 
 export function ComboCard({combo}) {
     const {colors} = useTheme();
@@ -15,7 +16,7 @@ export function ComboCard({combo}) {
             {combo.steps.map((step, stepIndex) => (
                 <View accessible key={stepIndex} style={styles.step} testID="combo-step">
                     <View style={[styles.number, {backgroundColor: colors.accent}]}>
-                        <Text color="onAccent" variant="numberSmall">
+                        <Text color="onAccent" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} variant="numberSmall">
                             {stepIndex + 1}
                         </Text>
                     </View>

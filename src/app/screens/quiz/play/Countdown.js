@@ -3,6 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from '#app/components/Text.js';
 import {selectRemainingSeconds} from '#app/store/quiz/quizSlice.js';
+import {MAX_SCORE_FONT_SCALE} from '#app/theme/typography.js';
 import {formatCount} from '#core/format/numbers.js';
 import {QUESTION_DURATION_MS} from '#core/quiz/quizRules.js';
 import {ProgressRing} from '../ProgressRing.js';
@@ -28,7 +29,7 @@ export function Countdown(ringProps) {
             role="timer"
             testID="quiz-timer"
             {...ringProps}>
-            <Text color={isExpiring ? 'negative' : 'textPrimary'} variant="title">
+            <Text color={isExpiring ? 'negative' : 'textPrimary'} maxFontSizeMultiplier={MAX_SCORE_FONT_SCALE} variant="title">
                 {remainingSeconds}
             </Text>
         </ProgressRing>

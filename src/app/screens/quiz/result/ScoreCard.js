@@ -9,6 +9,7 @@ import {Text} from '#app/components/Text.js';
 import {useRecord} from '#app/hooks/useRecord.js';
 import {useIsShortWindow} from '#app/hooks/useIsShortWindow.js';
 import {SPACING} from '#app/theme/metrics.js';
+import {MAX_SCORE_FONT_SCALE} from '#app/theme/typography.js';
 import {MISSING_VALUE} from '#core/format/numbers.js';
 import {describeScore, formatQuizScore, MODE_TEXTS} from '#core/quiz/quizLabels.js';
 import {getBestScore} from '#core/quiz/quizScores.js';
@@ -35,7 +36,7 @@ export function ScoreCard({result: {mode, length, score, isNewBest}}) {
                         fraction={score / length}
                         size={ringSize}
                         strokeWidth={8}>
-                        <Text testID="quiz-score" variant="heroName">
+                        <Text maxFontSizeMultiplier={MAX_SCORE_FONT_SCALE} testID="quiz-score" variant="heroName">
                             {formatQuizScore(score, length)}
                         </Text>
                     </ProgressRing>
