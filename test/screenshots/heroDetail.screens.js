@@ -108,25 +108,45 @@ test('hero detail while loading', async ({app, page, captureScreen}) => {
     await captureScreen('heroDetail-loading-sections');
 });
 
-test('hero detail without a roster', async ({app, page, captureScreen}) => {
+/** Starts "Clear cache" and opens `hero`. The roster stays in memory until `finishClearingCache`. */
+async function openHeroWhileClearingCache({app, page}, hero) {
     await app.launch();
     await app.waitForPrefetch();
     await openFromMore(page, 'Settings');
-    // The roster stays in memory until "Clear cache" finishes, and writes report their completion only on the `complete-writes` event.
+    // Writes report their completion only on the `complete-writes` event.
     await page.evaluate(() => {
         Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {set: (listener) => window.addEventListener('complete-writes', listener)});
     });
     await page.getByTestId('clear-cache-button').click();
     await page.getByTestId('confirm-button').click();
     await page.getByRole('button', {name: 'Back', exact: true}).click();
-    await openHero(page, KORVATH);
+    await openHero(page, hero);
+}
+
+/** Removes the roster from memory, and leaves its next request unanswered. */
+async function finishClearingCache({app, page}) {
     await app.setFaultMode('timeout');
     await page.evaluate(() => window.dispatchEvent(new Event('complete-writes')));
+}
+
+test('hero detail without a roster', async ({app, page, captureScreen}) => {
+    await openHeroWhileClearingCache({app, page}, KORVATH);
+    await finishClearingCache({app, page});
     await expect(page.getByTestId('hero-header')).toBeHidden();
     await expect(page.getByTestId('toast')).toBeHidden();
     await captureScreen('heroDetail-no-roster-loading');
     await expect(page.getByTestId('hero-detail-screen').getByText('Connect once to load data')).toBeVisible();
     await captureScreen('heroDetail-no-roster-connect-once');
+});
+
+test('compare without a roster', async ({app, page, captureScreen}) => {
+    await openHeroWhileClearingCache({app, page}, KORVATH);
+    await page.getByRole('button', {name: 'Compare'}).click();
+    await selectSecondHero(page, SYLWEN);
+    await finishClearingCache({app, page});
+    await expect(page.getByTestId('compare-first-hero')).toBeHidden();
+    await expect(page.getByTestId('toast')).toBeHidden();
+    await captureScreen('heroDetail-compare-loading');
 });
 
 test('a hero and a guide that no longer exist', async ({app, page, captureScreen}) => {

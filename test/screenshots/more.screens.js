@@ -9,6 +9,7 @@ function getTile(page, index) {
 test('more, about and licences', async ({app, page, captureScreen}) => {
     await app.launch();
     await page.getByTestId('tab-more').click();
+    await expect(page.getByTestId('more-About')).toBeVisible();
     await captureScreen('more');
     await page.getByTestId('more-About').click();
     await captureScreen('more-about');
