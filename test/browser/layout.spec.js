@@ -2,7 +2,7 @@ import {TOUR_ENTRIES} from '#test/support/routeTour.js';
 import {openFromMore} from './support/controls.js';
 import {findLayoutProblems} from './support/findLayoutProblems.js';
 import {expect, test} from './support/fixtures.js';
-import {mockFeedBody} from './support/heroDetail.js';
+import {mockFeedBody, openHero, selectSubTab} from './support/heroDetail.js';
 import {launchTourEntry} from './support/tourDriver.js';
 
 const VIEWPORTS = [
@@ -69,6 +69,54 @@ test('the slots of two random teams stay aligned when only some names wrap', asy
     await expect(page.getByTestId('random-hero-name')).toHaveCount(10);
     const slotHeights = await page.getByTestId(/^random-slot-/).evaluateAll((slots) => slots.map((slot) => slot.offsetHeight));
     expect(new Set(slotHeights).size).toBe(1);
+});
+
+async function openTwoTeams({app, page}, name) {
+    await mockFeedBody(page, '**/heroes', (roster) => ({...roster, heroes: roster.heroes.map((hero) => ({...hero, name}))}));
+    await app.launch();
+    await openFromMore(page, 'RandomTeam');
+    await page.getByRole('radio', {name: 'Two teams'}).click();
+    await expect(page.getByTestId('random-hero-name')).toHaveCount(10);
+}
+
+test('two random teams with one-line names fit without scrolling', async ({app, page}) => {
+    await openTwoTeams({app, page}, 'Tibbet and Moss');
+
+    await expect(page.getByTestId('random-slot-1-4')).toBeInViewport({ratio: 1});
+});
+
+test('a two-line name keeps a margin from the border of its random team slot', async ({app, page}) => {
+    await openTwoTeams({app, page}, 'Tallowick and Bramble');
+
+    const slot = page.getByTestId('random-slot-0-0');
+    const slotBox = await slot.boundingBox();
+    const nameBox = await slot.getByTestId('random-hero-name').boundingBox();
+
+    expect(slotBox.y + slotBox.height - (nameBox.y + nameBox.height)).toBeGreaterThanOrEqual(4);
+});
+
+test('Builds shows its Retry button without scrolling, offline and below a two-line hero name', async ({app, page}) => {
+    app.allowNetworkErrors();
+    await page.route('**/builds', (route) => route.abort());
+    await app.launch();
+    await openHero(page, {id: 'tibbet-and-moss', name: 'Tibbet and Moss'});
+    await app.goOffline();
+
+    await selectSubTab(page, 'Builds');
+
+    await expect(page.getByText('Connect once to load data')).toBeVisible();
+    await expect(page.getByTestId('hero-detail-screen').getByRole('button', {name: 'Retry'}).last()).toBeInViewport({ratio: 1});
+});
+
+test('the picker shows the button of its empty state without scrolling', async ({app, page}) => {
+    await launchTourEntry(
+        {app, page},
+        TOUR_ENTRIES.find(({title}) => title === 'HeroPicker'),
+    );
+
+    await page.getByTestId('hero-search-input').fill('zzz');
+
+    await expect(page.getByRole('button', {name: 'Clear filters'})).toBeInViewport({ratio: 1});
 });
 
 for (const [html, expectedProblem] of [

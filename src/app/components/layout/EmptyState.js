@@ -11,19 +11,20 @@ export function EmptyState({icon, title, message, actionLabel, onAction, isActio
     const {colors} = useTheme();
     const isShortWindow = useIsShortWindow();
     const circleSize = isShortWindow ? 44 : 104;
-    const textStyle = [styles.text, isShortWindow && styles.shortText];
 
     return (
         <View style={[styles.container, isShortWindow && styles.shortContainer]} testID={testID}>
             <View style={[styles.circle, {backgroundColor: colors.surface, borderColor: colors.border, height: circleSize, width: circleSize}]}>
                 <Icon color="accent" icon={icon} size={Math.round(circleSize * 0.44)} />
             </View>
-            <Text role="heading" style={textStyle} textBreakStrategy="balanced" variant={isShortWindow ? 'title' : 'headline'}>
+            {isShortWindow && <View style={styles.flexibleGap} />}
+            <Text role="heading" style={styles.text} textBreakStrategy="balanced" variant={isShortWindow ? 'title' : 'headline'}>
                 {title}
             </Text>
-            <Text color="textSecondary" style={textStyle} textBreakStrategy="balanced" variant={isShortWindow ? 'detail' : 'body'}>
+            <Text color="textSecondary" style={styles.text} textBreakStrategy="balanced" variant={isShortWindow ? 'detail' : 'body'}>
                 {message}
             </Text>
+            {isShortWindow && <View style={styles.flexibleGap} />}
             {actionLabel ? (
                 <Button
                     isBusy={isActionBusy}
@@ -39,10 +40,11 @@ export function EmptyState({icon, title, message, actionLabel, onAction, isActio
 
 const styles = StyleSheet.create({
     container: {alignItems: 'center', flexGrow: 1, gap: SPACING.sm, justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg},
-    shortContainer: {gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs},
+    shortContainer: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+    // Takes only free space, so that the button stays in view below a tall header.
+    flexibleGap: {flexGrow: 1, maxHeight: SPACING.sm},
     circle: {alignItems: 'center', borderRadius: RADIUS.full, borderWidth: 1, justifyContent: 'center', marginBottom: SPACING.xs},
     text: {maxWidth: 330, textAlign: 'center'},
-    shortText: {maxWidth: 288},
     action: {marginTop: SPACING.md, minWidth: 160},
-    shortAction: {marginTop: SPACING.xxs},
+    shortAction: {marginTop: 0},
 });

@@ -10,7 +10,7 @@ import {useSlotLayout} from './useSlotLayout.js';
 
 /** Shows the team at `teamIndex` of `teams`. */
 export function TeamColumn({teams, teamIndex, options, onToggleLock, onOpenHero}) {
-    const layout = useSlotLayout(teams.length);
+    const layout = useSlotLayout(teams);
     const {label, color} = TEAM_HEADINGS[teamIndex];
 
     return (

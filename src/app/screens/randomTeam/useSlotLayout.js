@@ -7,6 +7,9 @@ import {MAX_COLUMN_FONT_SCALE, TEXT_STYLES} from '#app/theme/typography.js';
 const BORDER_WIDTH = 1;
 const MIN_TEXT_MARGIN = 1;
 
+/** The number of characters of a name that fit on one line of a narrow slot, at a font scale of 1. */
+const MAX_LINE_LENGTH = 15;
+
 /** The largest slots of which five fit on the screen, by window height. */
 const SLOT_SIZES = [
     {minWindowHeight: 780, portraitSize: 56, padding: 10, gap: SPACING.sm, nameStyle: TEXT_STYLES.title},
@@ -20,7 +23,7 @@ const NARROW_TEXT_STYLES = {
     small: {captionStyle: {...TEXT_STYLES.caption, fontSize: 11, lineHeight: 13}, nameStyle: {...TEXT_STYLES.numberSmall, fontSize: 14, lineHeight: 15}},
 };
 
-function calculateSlotLayout({width, height, fontScale}, teamCount) {
+function calculateSlotLayout({width, height, fontScale}, teamCount, hasWrappedName) {
     const {portraitSize, padding, gap, nameStyle} = SLOT_SIZES.find(({minWindowHeight}) => height >= minWindowHeight);
     const minHeight = portraitSize + 2 * (padding + BORDER_WIDTH);
 
@@ -30,24 +33,29 @@ function calculateSlotLayout({width, height, fontScale}, teamCount) {
 
     const textStyles = width < MIN_REGULAR_WIDTH ? NARROW_TEXT_STYLES.small : NARROW_TEXT_STYLES.regular;
     const textHeight = (textStyles.captionStyle.lineHeight + 2 * textStyles.nameStyle.lineHeight) * Math.min(fontScale, MAX_COLUMN_FONT_SCALE);
+    const textMargin = hasWrappedName ? SPACING.xs : MIN_TEXT_MARGIN;
 
     return {
         isNarrow: true,
         portraitSize: Math.min(portraitSize, Math.floor(width / 8)),
         padding: Math.min(padding, SPACING.sm),
         gap,
-        minHeight: Math.max(minHeight, Math.ceil(textHeight) + 2 * (MIN_TEXT_MARGIN + BORDER_WIDTH)),
+        minHeight: Math.max(minHeight, Math.ceil(textHeight) + 2 * (textMargin + BORDER_WIDTH)),
         ...textStyles,
     };
 }
 
 /**
  * Two teams stand side by side, so their slots are narrow. Each narrow slot has room for a name on two lines, which keeps the columns aligned.
+ * The margin around that text widens only when a name is long enough to wrap, because five taller slots do not fit on a small phone.
  *
  * @returns {{isNarrow: boolean, portraitSize: number, padding: number, gap: number, minHeight: number, captionStyle: object, nameStyle: object}}
  */
-export function useSlotLayout(teamCount) {
+export function useSlotLayout(teams) {
     const dimensions = useWindowDimensions();
+    const teamCount = teams.length;
+    const maxNameLength = MAX_LINE_LENGTH / Math.min(dimensions.fontScale, MAX_COLUMN_FONT_SCALE);
+    const hasWrappedName = teamCount > 1 && teams.flat().some(({hero}) => hero !== null && hero.name.length > maxNameLength);
 
-    return useMemo(() => calculateSlotLayout(dimensions, teamCount), [dimensions, teamCount]);
+    return useMemo(() => calculateSlotLayout(dimensions, teamCount, hasWrappedName), [dimensions, hasWrappedName, teamCount]);
 }

@@ -1,8 +1,8 @@
 import Hammer from 'lucide-react-native/icons/hammer';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
-import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {listHeroBuilds} from '#core/heroDetail/heroContent.js';
 import {BuildSkeleton} from '../skeletons/BuildSkeleton.js';
+import {TabFeedContent} from '../TabFeedContent.js';
 import {BuildCard} from './BuildCard.js';
 
 export function BuildsTab({hero, items, feed}) {
@@ -17,8 +17,8 @@ export function BuildsTab({hero, items, feed}) {
     }
 
     return (
-        <FeedContent feed={feed} skeleton={<BuildSkeleton />}>
+        <TabFeedContent feed={feed} skeleton={<BuildSkeleton />}>
             {renderBuilds}
-        </FeedContent>
+        </TabFeedContent>
     );
 }

@@ -1,12 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
-import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {ListCard} from '#app/components/layout/ListCard.js';
 import {MessageCard} from '#app/components/layout/MessageCard.js';
 import {Section} from '#app/components/layout/Section.js';
 import {NewsRow} from '#app/screens/news/NewsRow.js';
 import {listHeroGuides, listHeroNews} from '#core/heroDetail/heroContent.js';
 import {RowCardSkeleton} from '../skeletons/RowCardSkeleton.js';
+import {TabFeedContent} from '../TabFeedContent.js';
 import {GuideRow} from './GuideRow.js';
 
 /** `posts` is null until the news has loaded. */
@@ -47,8 +47,8 @@ export function GuidesTab({hero, feed, posts, onOpenGuide, onOpenPost}) {
     }
 
     return (
-        <FeedContent feed={feed} skeleton={<RowCardSkeleton imageSize={56} />}>
+        <TabFeedContent feed={feed} skeleton={<RowCardSkeleton imageSize={56} />}>
             {renderGuides}
-        </FeedContent>
+        </TabFeedContent>
     );
 }
