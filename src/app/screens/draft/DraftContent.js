@@ -8,8 +8,8 @@ import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
 import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {useToast} from '#app/components/overlays/ToastProvider.js';
-import {useIsMounting} from '#app/hooks/useIsMounting.js';
 import {useRecordUpdater} from '#app/hooks/useRecord.js';
+import {useRetainedValue} from '#app/hooks/useRetainedValue.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {isLineupEmpty} from '#core/draft/lineup.js';
@@ -24,12 +24,12 @@ import {useDraftData} from './useDraftData.js';
 import {useLineupEditor} from './useLineupEditor.js';
 
 export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onOpenAnalysis, onOpenHero, onLogMatch}) {
-    const {feed, region, heroes, teams, input} = useDraftData(draft);
+    const latestData = useDraftData(draft);
+    const {feed, matrixKey, region, heroes, teams, input} = useRetainedValue(latestData, latestData.feed.isReadingCache);
     const editor = useLineupEditor(heroes);
     const addSuggestion = useDoubleTapGuard(editor.addAlly);
     const updateDraft = useRecordUpdater(draftRecord);
     const showToast = useToast();
-    const isMounting = useIsMounting();
 
     const openPicker = useCallback(
         (side, replacedHeroId) => {
@@ -40,8 +40,12 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
         [onOpenPicker, showToast],
     );
 
-    // On the first visit, the tab switches at once and the board renders while the matrix is read from disk.
-    if (isMounting || (feed.bodies.roster === null && feed.status === 'loading')) {
+    // This is true on the first visit only, because a later read retains the previous data.
+    if (feed.isReadingCache) {
+        return <TabHeader title="Draft" />;
+    }
+
+    if (feed.bodies.roster === null && feed.status === 'loading') {
         return <DraftSkeleton />;
     }
 
@@ -81,6 +85,7 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
                 draft={draft}
                 feed={feed}
                 input={input}
+                key={matrixKey}
                 onAdd={addSuggestion}
                 onClearFilters={() => updateDraft({lane: null, isMyHeroesOnly: false})}
                 onOpenHero={onOpenHero}

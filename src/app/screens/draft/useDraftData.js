@@ -15,9 +15,10 @@ function useDraftFeed({rank, periodDays}) {
     const regionalKeys = {regionalStats: getMetaKey(rank, metaRegion)};
     const regionalFeed = useFeed(regionalKeys);
     const region = regionalFeed.status === 'loading' || regionalFeed.bodies.regionalStats?.length > 0 ? metaRegion : GLOBAL_REGION;
-    const feed = useFeed({roster: HEROES_KEY, matrix: getMatrixKey(rank, periodDays), stats: getMetaKey(rank, region)}, regionalKeys);
+    const matrixKey = getMatrixKey(rank, periodDays);
+    const feed = useFeed({roster: HEROES_KEY, matrix: matrixKey, stats: getMetaKey(rank, region)}, regionalKeys);
 
-    return {feed, region};
+    return {feed, matrixKey, region};
 }
 
 /**
@@ -26,7 +27,7 @@ function useDraftFeed({rank, periodDays}) {
  */
 export function useDraftData(draft) {
     const {lineup, lane, isMyHeroesOnly} = draft;
-    const {feed, region} = useDraftFeed(draft);
+    const {feed, matrixKey, region} = useDraftFeed(draft);
     const {heroIds: myHeroIds, isLoading: areMyHeroesLoading} = useMyHeroes(isMyHeroesOnly);
     const {roster, matrix, stats} = feed.bodies;
     const heroes = roster?.heroes ?? NO_HEROES;
@@ -34,5 +35,5 @@ export function useDraftData(draft) {
     const teams = useMemo(() => resolveTeams(lineup, heroes), [heroes, lineup]);
     const input = useMemo(() => (isReady ? {heroes, matrix, stats, teams, lane, myHeroIds} : null), [heroes, isReady, lane, matrix, myHeroIds, stats, teams]);
 
-    return {feed, region, heroes, teams, input};
+    return {feed, matrixKey, region, heroes, teams, input};
 }

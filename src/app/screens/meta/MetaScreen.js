@@ -7,6 +7,7 @@ import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {Text} from '#app/components/Text.js';
 import {useFeed} from '#app/hooks/useFeed.js';
 import {useRecord, useRecordUpdater} from '#app/hooks/useRecord.js';
+import {useRetainedValue} from '#app/hooks/useRetainedValue.js';
 import {getMetaKey, getTrendsKey, HEROES_KEY, REGIONS_KEY} from '#core/feed/feedKeys.js';
 import {formatCalendarDate} from '#core/format/dates.js';
 import {metaFiltersRecord} from '#core/meta/metaFiltersRecord.js';
@@ -18,7 +19,8 @@ export function MetaScreen({onOpenHero}) {
     const filters = useRecord(metaFiltersRecord).value;
     const updateFilters = useRecordUpdater(metaFiltersRecord);
     const {rank, region} = filters;
-    const feed = useFeed({roster: HEROES_KEY, stats: getMetaKey(rank, region)}, {regions: REGIONS_KEY, trends: getTrendsKey(rank, region)});
+    const latestFeed = useFeed({roster: HEROES_KEY, stats: getMetaKey(rank, region)}, {regions: REGIONS_KEY, trends: getTrendsKey(rank, region)});
+    const {feed, rowFilters} = useRetainedValue({feed: latestFeed, rowFilters: filters}, latestFeed.isReadingCache);
     const {roster, stats, regions} = feed.bodies;
 
     useRosterRefetch(roster, stats);
@@ -43,7 +45,7 @@ export function MetaScreen({onOpenHero}) {
             <LastUpdatedBanner feed={feed} />
             <MetaFilters filters={filters} onChange={updateFilters} regions={regions} />
             <DeferredContent>
-                <MetaResults feed={feed} filters={filters} onChangeFilters={updateFilters} onOpenHero={onOpenHero} />
+                <MetaResults feed={feed} filters={rowFilters} onChangeFilters={updateFilters} onOpenHero={onOpenHero} />
             </DeferredContent>
             <AdSlot />
         </Screen>
