@@ -1,5 +1,4 @@
 import {useCallback, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedRefreshControl} from '#app/components/feed/FeedRefreshControl.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
@@ -34,7 +33,7 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
     return (
         <>
             <HeroFilterBar accessory={<MyHeroesChip isSelected={isMyHeroesOnly} onChange={setIsMyHeroesOnly} />} filter={filter} onChange={setFilter} />
-            <DeferredContent placeholder={<View style={styles.placeholder} />}>
+            <DeferredContent>
                 <HeroGrid
                     filterKey={JSON.stringify([filter, isMyHeroesOnly])}
                     heroes={visibleHeroes}
@@ -48,7 +47,3 @@ export function HeroBrowser({heroes, onSelect, onRefresh}) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    placeholder: {flex: 1},
-});

@@ -29,6 +29,7 @@ export function NewsList({posts, category, emptyState, onOpenPost, onRefresh}) {
             ListEmptyComponent={emptyState}
             refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
             renderItem={renderPost}
+            strictMode
             testID="news-list"
             windowSize={3}
             {...listProps}
