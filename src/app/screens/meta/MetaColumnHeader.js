@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {InfoButton} from '#app/components/overlays/InfoButton.js';
 import {Text} from '#app/components/Text.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {MAX_COLUMN_FONT_SCALE} from '#app/theme/typography.js';
 import {RATE_KEYS} from '#core/feed/enums.js';
 import {RATE_LABELS} from '#core/format/labels.js';
 import {getRateColumnWidth} from './RateCell.js';
@@ -24,6 +25,7 @@ export function MetaColumnHeader({sortKey, isCompact}) {
                 <Text
                     color={rateKey === sortKey ? 'accent' : 'textSecondary'}
                     key={rateKey}
+                    maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
                     style={[styles.rateColumn, {width: getRateColumnWidth(isCompact)}]}
                     variant="sectionLabel">
                     {RATE_LABELS[rateKey]}
