@@ -47,16 +47,19 @@ export function MatchLogList({items, listKey, createRow, heroesById, header, onP
         [onEditRow, onPressRow],
     );
 
-    const renderRow = ({item}) => (
-        <MatchLogRow
-            createRow={createRow}
-            heroesById={heroesById}
-            isOpen={item.id === openRowId}
-            item={item}
-            onAction={runAction}
-            onSwipeEnd={endSwipe}
-            onSwipeStart={startSwipe}
-        />
+    const renderRow = useCallback(
+        ({item}) => (
+            <MatchLogRow
+                createRow={createRow}
+                heroesById={heroesById}
+                isOpen={item.id === openRowId}
+                item={item}
+                onAction={runAction}
+                onSwipeEnd={endSwipe}
+                onSwipeStart={startSwipe}
+            />
+        ),
+        [createRow, endSwipe, heroesById, openRowId, runAction, startSwipe],
     );
 
     return (
@@ -71,6 +74,7 @@ export function MatchLogList({items, listKey, createRow, heroesById, header, onP
                 ref={ref}
                 renderItem={renderRow}
                 scrollEnabled={!isSwiping}
+                strictMode
                 testID="match-log-list"
                 windowSize={5}
             />

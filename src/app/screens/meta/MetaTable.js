@@ -30,6 +30,7 @@ export function MetaTable({rows, stats, filters, emptyState, onOpenHero, onRefre
                 ListEmptyComponent={emptyState}
                 refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
                 renderItem={renderRow}
+                strictMode
                 testID="meta-list"
                 windowSize={3}
                 {...listProps}
