@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, finishPrefetch, launchApp, pressByTestId, selectDropdownOption} from '#test/support/appDriver.js';
+import {advanceTime, finishPrefetch, launchApp, pressByTestId, pressElement, selectDropdownOption, setOffline} from '#test/support/appDriver.js';
+import {launchDraft, listVisibleHeroIds} from '#test/support/draftDriver.js';
 
 const READ_DELAY_MS = 50;
 
@@ -50,4 +51,37 @@ describe.each([
         expect(listRowIds()).toEqual([]);
         expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
     });
+});
+
+test('an ally who is added during the disk read of a rank leaves the suggestions at once', async () => {
+    const device = await launchDraft();
+    await finishPrefetch();
+    delayCacheReads(device.services);
+    await selectDropdownOption('Rank', 'Mythic');
+    const [allyId] = listVisibleHeroIds('suggestion-');
+
+    await pressElement(screen.getAllByRole('button', {name: /^Add to allies/})[0]);
+
+    expect(listVisibleHeroIds('suggestion-')).not.toContain(allyId);
+});
+
+test('"Not downloaded yet" names the uncached rank during the disk read of a cached one', async () => {
+    const device = await launchDraft();
+    await setOffline(device, true);
+    await selectDropdownOption('Rank', 'Mythic');
+    delayCacheReads(device.services);
+
+    await selectDropdownOption('Rank', 'All ranks');
+
+    expect(screen.getByText(/^Connect to load Mythic/)).toBeOnTheScreen();
+});
+
+test('the first visit to Draft shows a skeleton during the disk read', async () => {
+    const device = await launchApp();
+    await finishPrefetch();
+    delayCacheReads(device.services);
+
+    await pressByTestId('tab-draft');
+
+    expect(screen.getByTestId('skeleton')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {loadFeed, revalidateFeeds} from '#app/store/feed/feedThunks.js';
  * @property {Record<string, any>} bodies Each body under the name of its key; null until it has loaded.
  * @property {'loading' | 'ready' | 'unavailable'} status `ready` once every required body has loaded.
  * @property {boolean} isOutdated Whether the device is offline or the last request for a required body failed.
- * @property {boolean} isReadingCache Whether a body is being read from disk. That takes too short a time to show a skeleton.
+ * @property {boolean} isReadingCache Whether any body, required or optional, is being read from disk.
  * @property {boolean} isRequesting
  * @property {number | null} fetchedAt When the oldest required body was last confirmed; null when unknown.
  * @property {() => Promise<unknown>} refreshAll Forces a request for every key.

@@ -9,7 +9,6 @@ import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
 import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {useToast} from '#app/components/overlays/ToastProvider.js';
 import {useRecordUpdater} from '#app/hooks/useRecord.js';
-import {useRetainedValue} from '#app/hooks/useRetainedValue.js';
 import {SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {isLineupEmpty} from '#core/draft/lineup.js';
@@ -24,8 +23,7 @@ import {useDraftData} from './useDraftData.js';
 import {useLineupEditor} from './useLineupEditor.js';
 
 export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onOpenAnalysis, onOpenHero, onLogMatch}) {
-    const latestData = useDraftData(draft);
-    const {feed, matrixKey, region, heroes, teams, input} = useRetainedValue(latestData, latestData.feed.isReadingCache);
+    const {feed, region, filterName, heroes, teams, input} = useDraftData(draft);
     const editor = useLineupEditor(heroes);
     const addSuggestion = useDoubleTapGuard(editor.addAlly);
     const updateDraft = useRecordUpdater(draftRecord);
@@ -40,12 +38,7 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
         [onOpenPicker, showToast],
     );
 
-    // This is true on the first visit only, because a later read retains the previous data.
-    if (feed.isReadingCache) {
-        return <TabHeader title="Draft" />;
-    }
-
-    if (feed.bodies.roster === null && feed.status === 'loading') {
+    if (feed.isReadingCache || (feed.bodies.roster === null && feed.status === 'loading')) {
         return <DraftSkeleton />;
     }
 
@@ -81,15 +74,17 @@ export const DraftContent = memo(function DraftContent({draft, onOpenPicker, onO
                 <BestPickCard feedStatus={feed.status} input={input} onAdd={editor.addAlly} onOpenAnalysis={onOpenAnalysis} onOpenHero={onOpenHero} />
             </View>
             <SuggestionTabs isMyHeroesOnly={draft.isMyHeroesOnly} onChange={updateDraft} relation={draft.relation} />
+            {/* The key remounts the list for a new matrix, which renders its visible rows first. */}
             <SuggestionResults
-                draft={draft}
                 feed={feed}
+                filterName={filterName}
                 input={input}
-                key={matrixKey}
+                key={filterName}
                 onAdd={addSuggestion}
                 onClearFilters={() => updateDraft({lane: null, isMyHeroesOnly: false})}
                 onOpenHero={onOpenHero}
                 region={region}
+                selectedRelation={draft.relation}
             />
         </ScrollView>
     );

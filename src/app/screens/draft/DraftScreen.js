@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {Screen} from '#app/components/layout/Screen.js';
-import {TabHeader} from '#app/components/layout/TabHeader.js';
 import {useRecord} from '#app/hooks/useRecord.js';
 import {draftRecord} from '#core/draft/draftRecord.js';
 import {DraftContent} from './DraftContent.js';
+import {DraftSkeleton} from './DraftSkeleton.js';
 
 export function DraftScreen({isFocused, ...navigationCallbacks}) {
     const {value: latestDraft, status} = useRecord(draftRecord);
@@ -16,7 +16,7 @@ export function DraftScreen({isFocused, ...navigationCallbacks}) {
 
     return (
         <Screen isTab testID="draft-screen">
-            {displayedDraft === null ? <TabHeader title="Draft" /> : <DraftContent draft={displayedDraft} {...navigationCallbacks} />}
+            {displayedDraft === null ? <DraftSkeleton /> : <DraftContent draft={displayedDraft} {...navigationCallbacks} />}
         </Screen>
     );
 }

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {Card} from '#app/components/layout/Card.js';
 import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
@@ -24,36 +25,38 @@ export function DraftSkeleton() {
     return (
         <>
             <TabHeader title="Draft" />
-            <Skeleton style={styles.skeleton}>
-                <View style={styles.spreadRow}>
-                    <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="32%" />
-                </View>
-                <Card style={styles.card}>
-                    {label}
-                    {team}
-                    {label}
-                    {team}
-                    <View style={styles.bans}>
-                        {label}
-                        <SkeletonBlock height={20} radius={RADIUS.full} width={20} />
-                    </View>
-                </Card>
-                <Card style={styles.card}>
-                    <SkeletonBlock height={10} width={104} />
+            <DeferredContent placeholder={null}>
+                <Skeleton style={styles.skeleton}>
                     <View style={styles.spreadRow}>
-                        <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="30%" />
+                        <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="32%" />
                     </View>
-                </Card>
-                <View style={styles.tabs}>
-                    <SkeletonBlocks count={2} height={14} radius={RADIUS.control} width={72} />
-                </View>
-                {Array.from({length: SUGGESTION_COUNT}, (_, rowIndex) => (
-                    <View key={rowIndex} style={styles.suggestion}>
-                        <SkeletonRowContent captionWidth="70%" imageSize={ROW_PORTRAIT_SIZE} titleWidth="45%" />
-                        <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={56} />
+                    <Card style={styles.card}>
+                        {label}
+                        {team}
+                        {label}
+                        {team}
+                        <View style={styles.bans}>
+                            {label}
+                            <SkeletonBlock height={20} radius={RADIUS.full} width={20} />
+                        </View>
+                    </Card>
+                    <Card style={styles.card}>
+                        <SkeletonBlock height={10} width={104} />
+                        <View style={styles.spreadRow}>
+                            <SkeletonBlocks count={3} height={36} radius={RADIUS.control} width="30%" />
+                        </View>
+                    </Card>
+                    <View style={styles.tabs}>
+                        <SkeletonBlocks count={2} height={14} radius={RADIUS.control} width={72} />
                     </View>
-                ))}
-            </Skeleton>
+                    {Array.from({length: SUGGESTION_COUNT}, (_, rowIndex) => (
+                        <View key={rowIndex} style={styles.suggestion}>
+                            <SkeletonRowContent captionWidth="70%" imageSize={ROW_PORTRAIT_SIZE} titleWidth="45%" />
+                            <SkeletonBlock height={ROW_PORTRAIT_SIZE} radius={RADIUS.control} width={56} />
+                        </View>
+                    ))}
+                </Skeleton>
+            </DeferredContent>
         </>
     );
 }

@@ -1,5 +1,4 @@
 import {AdSlot} from '#app/components/AdSlot.js';
-import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {HeroGridSkeleton} from '#app/components/heroes/HeroGridSkeleton.js';
@@ -26,10 +25,10 @@ export function HeroesScreen({onOpenHero}) {
             <LastUpdatedBanner feed={feed} />
             <FeedContent feed={feed} skeleton={<HeroGridSkeleton />}>
                 {({roster}) => (
-                    <DeferredContent placeholder={null}>
+                    <>
                         <HeroBrowser heroes={roster.heroes} onRefresh={feed.refreshAll} onSelect={onOpenHero} />
                         <AdSlot />
-                    </DeferredContent>
+                    </>
                 )}
             </FeedContent>
         </Screen>

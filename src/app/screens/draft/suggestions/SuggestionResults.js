@@ -4,7 +4,7 @@ import {ConnectOnce} from '#app/components/feed/ConnectOnce.js';
 import {EmptyFeed} from '#app/components/feed/EmptyFeed.js';
 import {NoMatchingHeroes} from '#app/components/heroes/NoMatchingHeroes.js';
 import {ListSkeleton} from '#app/components/layout/ListSkeleton.js';
-import {formatRankAndPeriod, getSampleCaption} from '#core/draft/draftLabels.js';
+import {getSampleCaption} from '#core/draft/draftLabels.js';
 import {isMatrixEmpty} from '#core/draft/pairScores.js';
 import {listGeneralPicks, listSuggestions, SIDE_BY_RELATION} from '#core/draft/suggestions.js';
 import {formatCount} from '#core/format/numbers.js';
@@ -18,15 +18,15 @@ function formatHeading(relation, heroCount) {
 }
 
 /** The content of the selected tab: suggestions, general picks while the relevant side is empty, or the reason why there are no rows. */
-export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero, onClearFilters}) {
+export function SuggestionResults({selectedRelation, feed, filterName, input, region, onAdd, onOpenHero, onClearFilters}) {
     // The tab's underline moves first, and its rows follow.
-    const relation = useDeferredValue(draft.relation);
+    const relation = useDeferredValue(selectedRelation);
     const heroCount = input?.teams[SIDE_BY_RELATION[relation]].length;
     const isGeneral = heroCount === 0;
     const rows = useMemo(() => input && (isGeneral ? listGeneralPicks(input) : listSuggestions(input, relation)), [input, isGeneral, relation]);
 
     if (feed.status === 'unavailable') {
-        const message = `Connect to load ${formatRankAndPeriod(draft)}, or choose another rank or date range.`;
+        const message = `Connect to load ${filterName}, or choose another rank or date range.`;
 
         return <ConnectOnce feed={feed} message={message} title="Not downloaded yet" />;
     }
@@ -42,7 +42,7 @@ export function SuggestionResults({draft, feed, input, region, onAdd, onOpenHero
             <EmptyFeed
                 feed={feed}
                 icon={ChartColumn}
-                message={`None are published for ${formatRankAndPeriod(draft)}. Try another rank or date range.`}
+                message={`None are published for ${filterName}. Try another rank or date range.`}
                 title={isGeneral ? 'No win rates yet' : 'No matchups yet'}
             />
         );
