@@ -1,3 +1,4 @@
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {HeroGridSkeleton} from '#app/components/heroes/HeroGridSkeleton.js';
@@ -15,9 +16,11 @@ export function HeroSelectScreen({onSelect, onClose}) {
         <Screen testID="hero-select-screen">
             <StackHeader onClose={onClose} title="Choose a hero" />
             <LastUpdatedBanner feed={feed} />
-            <FeedContent feed={feed} skeleton={<HeroGridSkeleton />}>
-                {({roster}) => <HeroBrowser heroes={roster.heroes} onRefresh={feed.refreshAll} onSelect={onSelect} />}
-            </FeedContent>
+            <DeferredContent placeholder={null}>
+                <FeedContent feed={feed} skeleton={<HeroGridSkeleton />}>
+                    {({roster}) => <HeroBrowser heroes={roster.heroes} onRefresh={feed.refreshAll} onSelect={onSelect} />}
+                </FeedContent>
+            </DeferredContent>
         </Screen>
     );
 }

@@ -1,4 +1,5 @@
 import {AdSlot} from '#app/components/AdSlot.js';
+import {DeferredContent} from '#app/components/DeferredContent.js';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {HeroGridSkeleton} from '#app/components/heroes/HeroGridSkeleton.js';
@@ -23,14 +24,16 @@ export function HeroesScreen({onOpenHero}) {
                 )}
             </TabHeader>
             <LastUpdatedBanner feed={feed} />
-            <FeedContent feed={feed} skeleton={<HeroGridSkeleton />}>
-                {({roster}) => (
-                    <>
-                        <HeroBrowser heroes={roster.heroes} onRefresh={feed.refreshAll} onSelect={onOpenHero} />
-                        <AdSlot />
-                    </>
-                )}
-            </FeedContent>
+            <DeferredContent placeholder={null}>
+                <FeedContent feed={feed} skeleton={<HeroGridSkeleton />}>
+                    {({roster}) => (
+                        <>
+                            <HeroBrowser heroes={roster.heroes} onRefresh={feed.refreshAll} onSelect={onOpenHero} />
+                            <AdSlot />
+                        </>
+                    )}
+                </FeedContent>
+            </DeferredContent>
         </Screen>
     );
 }
