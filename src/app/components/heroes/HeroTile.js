@@ -7,6 +7,9 @@ import {HeroPortrait} from './HeroPortrait.js';
 
 export const HERO_TILE_GAP = 10;
 
+/** In narrower tiles, the larger font leaves no gap between two long names. */
+const MIN_WIDTH_WITH_LARGE_NAME = 80;
+
 /** A cell of HeroGrid. A `disabledReason`, such as "banned", greys the tile out and is read by screen readers. */
 export const HeroTile = memo(function HeroTile({hero, width, caption, disabledReason, onPress}) {
     return (
@@ -17,7 +20,7 @@ export const HeroTile = memo(function HeroTile({hero, width, caption, disabledRe
             style={[styles.tile, {width}]}
             testID={`hero-tile-${hero.id}`}>
             <HeroPortrait hero={hero} size={width - HERO_TILE_GAP} />
-            <Text style={styles.name} variant={caption ? 'detailEmphasis' : 'captionEmphasis'}>
+            <Text style={styles.name} variant={caption && width >= MIN_WIDTH_WITH_LARGE_NAME ? 'detailEmphasis' : 'captionEmphasis'}>
                 {hero.name}
             </Text>
             {caption ? (

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, ROW_PORTRAIT_SIZE, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
+import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
 import {Card} from './Card.js';
 import {Skeleton} from './Skeleton.js';
 import {SkeletonBlock} from './SkeletonBlock.js';
 import {SkeletonRowContent} from './SkeletonRowContent.js';
 
-/** The loading placeholder for full-width controls of `controlHeights`, above cards that each have a picture and two lines. */
-export function CardListSkeleton({controlHeights, cardCount}) {
+/** The loading placeholder for full-width controls of `controlHeights`, above cards that each have a picture of `imageSize` and two lines. */
+export function CardListSkeleton({controlHeights, cardCount, cardPadding, imageSize}) {
     return (
         <Skeleton style={styles.skeleton}>
             {controlHeights.map((height, controlIndex) => (
@@ -16,8 +16,8 @@ export function CardListSkeleton({controlHeights, cardCount}) {
                 <SkeletonBlock height={10} width={72} />
             </View>
             {Array.from({length: cardCount}, (_, cardIndex) => (
-                <Card key={cardIndex} style={styles.card}>
-                    <SkeletonRowContent captionWidth="60%" imageSize={ROW_PORTRAIT_SIZE} titleWidth="35%" />
+                <Card key={cardIndex} style={[styles.card, {padding: cardPadding}]}>
+                    <SkeletonRowContent captionWidth="60%" imageSize={imageSize} titleWidth="35%" />
                 </Card>
             ))}
         </Skeleton>

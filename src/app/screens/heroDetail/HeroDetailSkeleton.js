@@ -4,8 +4,9 @@ import {Divider} from '#app/components/layout/Divider.js';
 import {Skeleton} from '#app/components/layout/Skeleton.js';
 import {SkeletonBlock} from '#app/components/layout/SkeletonBlock.js';
 import {SkeletonBlocks} from '#app/components/layout/SkeletonBlocks.js';
+import {useIsCompact} from '#app/hooks/useIsCompact.js';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '#app/theme/metrics.js';
-import {PORTRAIT_SIZE} from './header/HeroHeader.js';
+import {getHeaderPortraitSize} from './header/HeroHeader.js';
 import {RadarPlaceholder} from './skeletons/RadarPlaceholder.js';
 import {RatesPlaceholder} from './skeletons/RatesPlaceholder.js';
 
@@ -13,10 +14,12 @@ const ATTRIBUTE_COUNT = 5;
 const TAB_WIDTHS = ['17%', '11%', '12%', '13%', '9%', '16%'];
 
 export function HeroDetailSkeleton() {
+    const portraitSize = getHeaderPortraitSize(useIsCompact());
+
     return (
         <Skeleton style={styles.skeleton}>
             <View style={styles.identity}>
-                <SkeletonBlock height={PORTRAIT_SIZE} radius={RADIUS.sheet} width={PORTRAIT_SIZE} />
+                <SkeletonBlock height={portraitSize} radius={RADIUS.sheet} width={portraitSize} />
                 <View style={styles.text}>
                     <SkeletonBlock height={30} width="60%" />
                     <SkeletonBlock height={18} width="80%" />

@@ -9,15 +9,20 @@ import {TOUCH_TARGET} from '#app/theme/metrics.js';
 import {TEAM_SIZE} from '#core/feed/enums.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {TeamGenerator} from './TeamGenerator.js';
+import {useSlotLayout} from './useSlotLayout.js';
 
 export function RandomTeamScreen({onBack, onOpenHero}) {
     const feed = useFeed({roster: HEROES_KEY});
+    const {padding, portraitSize} = useSlotLayout(1, []);
+    const skeleton = (
+        <CardListSkeleton cardCount={TEAM_SIZE} cardPadding={padding} controlHeights={[TOUCH_TARGET, 2 * TOUCH_TARGET]} imageSize={portraitSize} />
+    );
 
     return (
         <Screen testID="random-team-screen">
             <StackHeader onBack={onBack} title="Random Team" />
             <LastUpdatedBanner feed={feed} />
-            <FeedContent feed={feed} skeleton={<CardListSkeleton cardCount={TEAM_SIZE} controlHeights={[TOUCH_TARGET, 2 * TOUCH_TARGET]} />}>
+            <FeedContent feed={feed} skeleton={skeleton}>
                 {({roster: {heroes}}) =>
                     heroes.length === 0 ? (
                         <EmptyRoster onRefresh={feed.refreshAll} />

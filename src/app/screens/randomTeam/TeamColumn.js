@@ -6,11 +6,9 @@ import {describeSlotConflict} from '#core/randomTeam/teamMessages.js';
 import {EmptySlot} from './EmptySlot.js';
 import {RolledSlot} from './RolledSlot.js';
 import {TEAM_HEADINGS} from './teamHeadings.js';
-import {useSlotLayout} from './useSlotLayout.js';
 
-/** Shows the team at `teamIndex` of `teams`. */
-export function TeamColumn({teams, teamIndex, options, onToggleLock, onOpenHero}) {
-    const layout = useSlotLayout(teams);
+/** Shows the team at `teamIndex` of `teams`. `layout` comes from useSlotLayout. */
+export function TeamColumn({teams, teamIndex, layout, options, onToggleLock, onOpenHero}) {
     const {label, color} = TEAM_HEADINGS[teamIndex];
 
     return (

@@ -14,6 +14,7 @@ import {resolveVisibleTeams} from '#core/randomTeam/teams.js';
 import {TeamColumn} from './TeamColumn.js';
 import {TEAM_HEADINGS} from './teamHeadings.js';
 import {TeamOptionsForm} from './TeamOptionsForm.js';
+import {useSlotLayout} from './useSlotLayout.js';
 
 function describeTeam(team, teamIndex) {
     return `${TEAM_HEADINGS[teamIndex].label}: ${team.map(({hero}) => hero.name).join(', ')}`;
@@ -27,6 +28,7 @@ export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
     // A new team count resizes every slot, so the slots follow in the background and the control responds first.
     const displayedTeamCount = useDeferredValue(options.teamCount);
     const displayedTeams = resolveVisibleTeams({options: {teamCount: displayedTeamCount}, storedTeams}, heroes);
+    const slotLayout = useSlotLayout(displayedTeamCount, heroes);
 
     // A layout effect, so that the first frame already has a team.
     useLayoutEffect(() => {
@@ -50,6 +52,7 @@ export function TeamGenerator({heroes, onOpenHero, onRefresh}) {
                     {displayedTeams.map((team, teamIndex) => (
                         <TeamColumn
                             key={teamIndex}
+                            layout={slotLayout}
                             onOpenHero={onOpenHero}
                             onToggleLock={toggleSlotLock}
                             options={options}

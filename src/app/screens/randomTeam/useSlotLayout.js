@@ -47,15 +47,14 @@ function calculateSlotLayout({width, height, fontScale}, teamCount, hasWrappedNa
 
 /**
  * Two teams stand side by side, so their slots are narrow. Each narrow slot has room for a name on two lines, which keeps the columns aligned.
- * The margin around that text widens only when a name is long enough to wrap, because five taller slots do not fit on a small phone.
+ * The margin around that text widens only when a name in `heroes`, the roster, is long enough to wrap, because five taller slots do not fit on a small phone.
  *
  * @returns {{isNarrow: boolean, portraitSize: number, padding: number, gap: number, minHeight: number, captionStyle: object, nameStyle: object}}
  */
-export function useSlotLayout(teams) {
+export function useSlotLayout(teamCount, heroes) {
     const dimensions = useWindowDimensions();
-    const teamCount = teams.length;
     const maxNameLength = MAX_LINE_LENGTH / Math.min(dimensions.fontScale, MAX_COLUMN_FONT_SCALE);
-    const hasWrappedName = teamCount > 1 && teams.flat().some(({hero}) => hero !== null && hero.name.length > maxNameLength);
+    const hasWrappedName = heroes.some((hero) => hero.name.length > maxNameLength);
 
     return useMemo(() => calculateSlotLayout(dimensions, teamCount, hasWrappedName), [dimensions, hasWrappedName, teamCount]);
 }

@@ -13,9 +13,9 @@ import {buildMetaRows} from '#core/meta/metaRows.js';
 import {useMaxNameFontScale} from '../useMaxNameFontScale.js';
 import {HeroRates} from './HeroRates.js';
 
-export const PORTRAIT_SIZE = 96;
-
-const COMPACT_PORTRAIT_SIZE = 76;
+export function getHeaderPortraitSize(isCompact) {
+    return isCompact ? 76 : 96;
+}
 
 /** `stats` holds the MetaStat rows for `filterLabel`, and is null unless `status` is `ready`. */
 export const HeroHeader = memo(function HeroHeader({hero, stats, status, filterLabel}) {
@@ -26,7 +26,7 @@ export const HeroHeader = memo(function HeroHeader({hero, stats, status, filterL
     return (
         <View style={styles.header} testID="hero-header">
             <View style={styles.identity}>
-                <HeroPortrait hero={hero} size={isCompact ? COMPACT_PORTRAIT_SIZE : PORTRAIT_SIZE} />
+                <HeroPortrait hero={hero} size={getHeaderPortraitSize(isCompact)} />
                 <View style={styles.text}>
                     <Text maxFontSizeMultiplier={maxNameFontScale} role="heading" variant={isCompact ? 'tabTitle' : 'heroName'}>
                         {hero.name}

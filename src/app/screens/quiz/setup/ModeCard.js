@@ -26,10 +26,14 @@ const MODE_ARTWORK = {
     attributes: {icon: Radar, color: 'diamond'},
 };
 
+export function useArtworkSize() {
+    return useIsShortWindow() ? 58 : 88;
+}
+
 /** A mode with an `unavailableReason` is disabled and shows that reason. */
 export function ModeCard({mode, length, bestScore, unavailableReason, isSelected, onSelect}) {
     const {colors} = useTheme();
-    const artworkSize = useIsShortWindow() ? 58 : 88;
+    const artworkSize = useArtworkSize();
     const {label, description} = MODE_TEXTS[mode];
     const detail = unavailableReason ?? description;
     const isDisabled = unavailableReason !== null;
