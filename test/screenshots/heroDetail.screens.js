@@ -166,6 +166,8 @@ test('compare', async ({app, page, captureScreen}) => {
     await app.launch();
     await openHero(page, SYLWEN);
     await page.getByRole('button', {name: 'Compare'}).click();
+    await expect(page.getByTestId('hero-select-screen').getByTestId('hero-tile-aldric')).toBeVisible();
+    await captureScreen('heroDetail-choose-hero');
     await page.getByRole('button', {name: 'Close'}).click();
     await captureScreen('heroDetail-compare-empty');
     await page.getByRole('button', {name: 'Choose a hero'}).click();
