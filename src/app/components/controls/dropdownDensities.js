@@ -1,5 +1,6 @@
 import {SPACING} from '#app/theme/metrics.js';
 import {TEXT_STYLES} from '#app/theme/typography.js';
+import {calculateSum} from '#core/collections.js';
 
 export const DROPDOWN_BORDER_WIDTH = 1;
 
@@ -19,7 +20,7 @@ function estimateWidth({icon, options, value}, {padding, gap, iconSize, chevronS
 
 /** Returns the widest density at which `dropdowns`, a list of Dropdown props, fit in `availableWidth`, or else the narrowest. */
 export function selectDensity(dropdowns, availableWidth, fontScale) {
-    const estimateTotalWidth = (density) => dropdowns.reduce((totalWidth, dropdown) => totalWidth + estimateWidth(dropdown, density, fontScale), 0);
+    const estimateTotalWidth = (density) => calculateSum(dropdowns.map((dropdown) => estimateWidth(dropdown, density, fontScale)));
 
     return DENSITIES.find((density) => estimateTotalWidth(density) <= availableWidth) ?? DENSITIES.at(-1);
 }
