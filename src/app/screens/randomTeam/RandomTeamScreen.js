@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {FeedContent} from '#app/components/feed/FeedContent.js';
 import {LastUpdatedBanner} from '#app/components/feed/LastUpdatedBanner.js';
 import {EmptyRoster} from '#app/components/heroes/EmptyRoster.js';
@@ -9,11 +10,11 @@ import {TOUCH_TARGET} from '#app/theme/metrics.js';
 import {TEAM_SIZE} from '#core/feed/enums.js';
 import {HEROES_KEY} from '#core/feed/feedKeys.js';
 import {TeamGenerator} from './TeamGenerator.js';
-import {useSlotLayout} from './useSlotLayout.js';
+import {getSlotSize} from './useSlotLayout.js';
 
 export function RandomTeamScreen({onBack, onOpenHero}) {
     const feed = useFeed({roster: HEROES_KEY});
-    const {padding, portraitSize} = useSlotLayout(1, []);
+    const {padding, portraitSize} = getSlotSize(useWindowDimensions().height);
     const skeleton = (
         <CardListSkeleton cardCount={TEAM_SIZE} cardPadding={padding} controlHeights={[TOUCH_TARGET, 2 * TOUCH_TARGET]} imageSize={portraitSize} />
     );

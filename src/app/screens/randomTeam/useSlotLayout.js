@@ -23,8 +23,12 @@ const NARROW_TEXT_STYLES = {
     small: {captionStyle: {...TEXT_STYLES.caption, fontSize: 11, lineHeight: 13}, nameStyle: {...TEXT_STYLES.numberSmall, fontSize: 14, lineHeight: 15}},
 };
 
-function calculateSlotLayout({width, height, fontScale}, teamCount, hasWrappedName) {
-    const {portraitSize, padding, gap, nameStyle} = SLOT_SIZES.find(({minWindowHeight}) => height >= minWindowHeight);
+export function getSlotSize(windowHeight) {
+    return SLOT_SIZES.find(({minWindowHeight}) => windowHeight >= minWindowHeight);
+}
+
+function calculateSlotLayout({width, height, fontScale}, teamCount, hasLongName) {
+    const {portraitSize, padding, gap, nameStyle} = getSlotSize(height);
     const minHeight = portraitSize + 2 * (padding + BORDER_WIDTH);
 
     if (teamCount === 1) {
@@ -33,7 +37,7 @@ function calculateSlotLayout({width, height, fontScale}, teamCount, hasWrappedNa
 
     const textStyles = width < MIN_REGULAR_WIDTH ? NARROW_TEXT_STYLES.small : NARROW_TEXT_STYLES.regular;
     const textHeight = (textStyles.captionStyle.lineHeight + 2 * textStyles.nameStyle.lineHeight) * Math.min(fontScale, MAX_COLUMN_FONT_SCALE);
-    const textMargin = hasWrappedName ? SPACING.xs : MIN_TEXT_MARGIN;
+    const textMargin = hasLongName ? SPACING.xs : MIN_TEXT_MARGIN;
 
     return {
         isNarrow: true,
@@ -54,7 +58,7 @@ function calculateSlotLayout({width, height, fontScale}, teamCount, hasWrappedNa
 export function useSlotLayout(teamCount, heroes) {
     const dimensions = useWindowDimensions();
     const maxNameLength = MAX_LINE_LENGTH / Math.min(dimensions.fontScale, MAX_COLUMN_FONT_SCALE);
-    const hasWrappedName = heroes.some((hero) => hero.name.length > maxNameLength);
+    const hasLongName = heroes.some((hero) => hero.name.length > maxNameLength);
 
-    return useMemo(() => calculateSlotLayout(dimensions, teamCount, hasWrappedName), [dimensions, hasWrappedName, teamCount]);
+    return useMemo(() => calculateSlotLayout(dimensions, teamCount, hasLongName), [dimensions, hasLongName, teamCount]);
 }
