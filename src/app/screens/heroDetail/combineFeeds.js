@@ -16,6 +16,7 @@ export function combineFeeds(feeds) {
         status: mainFeed.status,
         isOutdated,
         fetchedAt,
+        isReadingCache: feeds.some((feed) => feed.isReadingCache),
         isRequesting: feeds.some((feed) => feed.isRequesting),
         refreshAll: () => Promise.all(feeds.map((feed) => feed.refreshAll())),
     };
